@@ -1,0 +1,11 @@
+import dayjs from 'dayjs'
+
+/** Returns the local calendar date of `time` as `YYYY-MM-DD`. */
+export function getCalendarDate (time) {
+  return dayjs(time).format('YYYY-MM-DD')
+}
+
+/** Returns the ISO timestamp of the same local time `dayCount` days before `now`. */
+export function getTimestampDaysAgo ({ now, dayCount }) {
+  return dayjs(now).subtract(dayCount, 'day').toISOString()
+}
