@@ -9,3 +9,8 @@ export function getCalendarDate (time) {
 export function getTimestampDaysAgo ({ now, dayCount }) {
   return dayjs(now).subtract(dayCount, 'day').toISOString()
 }
+
+/** Returns the ISO timestamp of local midnight at the start of the day of `time`. */
+export function getStartOfDayTimestamp (time) {
+  return dayjs(time).startOf('day').toISOString()
+}

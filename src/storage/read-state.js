@@ -1,0 +1,49 @@
+import {
+  ENTITY_SLICES,
+  MAX_BATCH_SIZE,
+  SCHEMA_VERSION,
+  SCHEMA_VERSION_KEY,
+  SINGLE_KEY_SLICES
+} from './storage-layout.js'
+
+export class UnsupportedSchemaVersionError extends Error {}
+
+function parseEntryInto ({ slices, key, json }) {
+  const entitySlice = ENTITY_SLICES.find(({ keyPrefix }) => key.startsWith(keyPrefix))
+  if (entitySlice !== undefined) {
+    const id = key.slice(entitySlice.keyPrefix.length)
+    slices[entitySlice.sliceName][id] = entitySlice.parseValue(JSON.parse(json))
+    return
+  }
+  const singleKeySlice = SINGLE_KEY_SLICES.find(({ sliceName }) => sliceName === key)
+  if (singleKeySlice !== undefined) slices[key] = singleKeySlice.parseValue(JSON.parse(json))
+}
+
+/**
+ * Returns `{ slices, unreadableCount, hasSchemaVersion }`. An unreadable value is counted and left
+ * in `storage`. Rejects when a read fails or a newer release wrote the data.
+ */
+export async function readState (storage) {
+  const schemaVersion = await storage.getItem(SCHEMA_VERSION_KEY)
+  if (Number(schemaVersion) > SCHEMA_VERSION) {
+    throw new UnsupportedSchemaVersionError(
+      `Unsupported schemaVersion ${schemaVersion}: expected at most ${SCHEMA_VERSION}`
+    )
+  }
+
+  const keys = await storage.getAllKeys()
+  const slices = Object.fromEntries(ENTITY_SLICES.map(({ sliceName }) => [sliceName, {}]))
+  let unreadableCount = 0
+  for (let startIndex = 0; startIndex < keys.length; startIndex += MAX_BATCH_SIZE) {
+    const batchKeys = keys.slice(startIndex, startIndex + MAX_BATCH_SIZE)
+    const jsonByKey = await storage.getMany(batchKeys)
+    for (const key of batchKeys) {
+      try {
+        parseEntryInto({ slices, key, json: jsonByKey[key] })
+      } catch {
+        unreadableCount += 1
+      }
+    }
+  }
+  return { slices, unreadableCount, hasSchemaVersion: schemaVersion !== null }
+}
