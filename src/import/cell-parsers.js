@@ -72,7 +72,8 @@ const TEXT_CLEANERS = {
   location: (cell) => cell.toLowerCase() === DISCOGS_DEFAULT_FOLDER ? '' : removePlaceholder(cell)
 }
 
-/** Returns the cell parser of each field that has one, for a table from `source`. */
-export function getCellParsers (source) {
-  return source === 'sidecount' ? VALUE_PARSERS : { ...VALUE_PARSERS, ...TEXT_CLEANERS }
+/** Returns the parser for the cells of `field` in a table from `source`. '' means no value. */
+export function getCellParser ({ source, field }) {
+  const parsers = source === 'sidecount' ? VALUE_PARSERS : { ...VALUE_PARSERS, ...TEXT_CLEANERS }
+  return parsers[field] ?? ((cell) => cell)
 }

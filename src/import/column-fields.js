@@ -1,6 +1,8 @@
 import { identifySource } from './csv-sources.js'
 import { matchColumn } from './header-matching.js'
 
+export const REQUIRED_FIELDS = ['title', 'artist']
+
 /** The only field that several columns may share. */
 export const APPEND_FIELD = 'appendToNotes'
 
@@ -92,6 +94,10 @@ export function changeDestination ({ table, options, destination }) {
   return nextOptions
 }
 
-export function hasRequiredColumns ({ columnFields }) {
-  return columnFields.includes('title') && columnFields.includes('artist')
+export function includesRequiredFields (fields) {
+  return REQUIRED_FIELDS.every((field) => fields.includes(field))
+}
+
+export function hasRequiredColumns (options) {
+  return includesRequiredFields(options.columnFields)
 }

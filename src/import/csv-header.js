@@ -1,6 +1,7 @@
 import { formatNumber } from '#src/domain/display-format.js'
 
 import { isPlaceholder } from './cell-parsers.js'
+import { includesRequiredFields } from './column-fields.js'
 import { getHeaderKey, matchHeaderName } from './header-matching.js'
 import { ImportError } from './import-error.js'
 
@@ -12,14 +13,14 @@ export function countFilledCells ({ cells }) {
   return cells.filter(Boolean).length
 }
 
-function getNamedField (cell = '') {
+function getNamedField (cell) {
   return matchHeaderName(cell)?.field
 }
 
 /** Returns true when `cells` name the title and the artist, or any three fields. */
 export function isKnownHeader (cells) {
-  const fields = new Set(cells.map((cell) => getNamedField(cell)).filter(Boolean))
-  return (fields.has('title') && fields.has('artist')) || fields.size >= MIN_KNOWN_FIELD_COUNT
+  const fields = cells.map(getNamedField).filter(Boolean)
+  return includesRequiredFields(fields) || new Set(fields).size >= MIN_KNOWN_FIELD_COUNT
 }
 
 /** Returns true when `name` is a field name that never recurs, or a word above only numbers. */
@@ -39,6 +40,15 @@ function findUnknownHeaderIndex (rows) {
     return isColumnName({ name, cellsBelow })
   })
   return hasColumnName ? index : -1
+}
+
+/** Distinguishes a data row from a title row, which is narrower or mostly empty. */
+function isDataRow ({ row, headerCells }) {
+  const minFilledCount = Math.min(MIN_DATA_CELL_COUNT, headerCells.length)
+  const filledFields = headerCells.filter((name, index) => row.cells[index]).map(getNamedField)
+  return row.cells.length >= headerCells.length &&
+    countFilledCells(row) >= minFilledCount &&
+    includesRequiredFields(filledFields)
 }
 
 /** Throws ImportError for a header whose columns differ, since the rows below would be misread. */
@@ -71,11 +81,11 @@ export function splitHeader (rows) {
   const headerCells = rows[headerIndex].cells
   const headerKeys = new Set(headerCells.map(getHeaderKey))
   // Sorting a whole sheet moves its header among the data.
-  const hasDataAbove = rows
-    .slice(0, headerIndex)
-    .every((row) => countFilledCells(row) >= MIN_DATA_CELL_COUNT)
+  const startIndex = rows.findIndex(
+    (row, index) => index === headerIndex || isDataRow({ row, headerCells })
+  )
   const dataRows = rows
-    .slice(hasDataAbove ? 0 : headerIndex)
+    .slice(startIndex)
     .filter((row) => !isRepeatedHeader({ row, headerCells, headerKeys }))
   return { headerCells, dataRows }
 }

@@ -1,11 +1,11 @@
 import { joinDetails } from '#src/domain/display-format.js'
 import { parseFormat } from '#src/domain/record-format.js'
-import { normalizeText, removePunctuation } from '#src/domain/text.js'
 import { getRemainingCapacity } from '#src/domain/tier-limits.js'
 
+import { findDuplicateRows } from './duplicate-rows.js'
+import { memoizeByValue } from './memoize.js'
 import { createRecordConverter } from './record-converter.js'
-import { memoizeByValue } from './row-reader.js'
-import { createExcerpt } from './truncate-text.js'
+import { createExcerpt } from './row-text.js'
 import { createWantItemConverter } from './want-item-converter.js'
 
 const DESTINATIONS = {
@@ -24,29 +24,29 @@ function isNonVinylFormat (format) {
   return media.some((medium) => medium.isOtherMedium) && !media.some((medium) => medium.isVinyl)
 }
 
-/** Punctuation is significant in a title, which may consist of nothing else. */
-function getCopyKey ({ artist, title, catalogNumber }) {
-  return normalizeText(`${artist}\0${title}\0${removePunctuation(catalogNumber ?? '')}`)
+/** Returns the reason to skip a row whatever the device holds, or null. */
+function getRowProblem ({ row, fields, isExcludedFormat }) {
+  if (row.hasExtraCells) return 'extraCells'
+  if (fields.title === null) return 'missingTitle'
+  if (fields.artist === null) return 'missingArtist'
+  return isExcludedFormat ? 'notVinyl' : null
 }
 
-/** Returns a function that is true once for each of `savedEntries` that its argument matches. */
-function createSavedCopyMatcher (savedEntries) {
-  const countsByKey = new Map()
-  for (const key of savedEntries.map(getCopyKey)) {
-    countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1)
-  }
-  return function consumeSavedCopy (fields) {
-    const key = getCopyKey(fields)
-    const count = countsByKey.get(key) ?? 0
-    if (count > 0) countsByKey.set(key, count - 1)
-    return count > 0
-  }
+function convertRows ({ table, options, convertRow }) {
+  const isVinylOnly = !options.includeNonVinyl && table.source !== 'sidecount'
+  const isNonVinyl = memoizeByValue(isNonVinylFormat)
+  return table.rows.map((row) => {
+    const { fields, createdAt, format, adjustments } = convertRow(row.cells)
+    const isExcludedFormat = isVinylOnly && isNonVinyl(format)
+    const problem = getRowProblem({ row, fields, isExcludedFormat })
+    return { row, fields, createdAt, format, adjustments, problem }
+  })
 }
 
-function describeSkippedRow ({ row, fields, format, reason }) {
-  const hasReliableNames = reason !== 'extraCells' && (fields.artist || fields.title)
+function describeSkippedRow ({ row, fields, format, problem }) {
+  const hasReliableNames = !row.hasExtraCells && (fields.artist !== null || fields.title !== null)
   if (!hasReliableNames) return createExcerpt(row.cells.filter(Boolean).join(', '))
-  const details = [fields.artist, fields.title, reason === 'notVinyl' ? format : null]
+  const details = [fields.artist, fields.title, problem === 'notVinyl' ? format : null]
   return joinDetails(details.filter(Boolean).map(createExcerpt))
 }
 
@@ -57,10 +57,12 @@ function describeSkippedRow ({ row, fields, format, reason }) {
 export function planCsvImport ({ table, options, collection, isPro, currency, now }) {
   const { createConverter, getSavedEntries } = DESTINATIONS[options.destination]
   const convertRow = createConverter({ table, options, collection, currency, now })
+  const convertedRows = convertRows({ table, options, convertRow })
   const savedEntries = getSavedEntries(collection)
-  const consumeSavedCopy = createSavedCopyMatcher(savedEntries)
-  const isVinylOnly = !options.includeNonVinyl && table.source !== 'sidecount'
-  const isNonVinyl = memoizeByValue(isNonVinylFormat)
+  const duplicateRows = findDuplicateRows({
+    convertedRows: convertedRows.filter(({ problem }) => problem === null),
+    savedEntries
+  })
   const capacity = getRemainingCapacity({
     collectionName: options.destination,
     savedCount: savedEntries.length,
@@ -70,22 +72,17 @@ export function planCsvImport ({ table, options, collection, isPro, currency, no
   const skippedRows = []
   const adjustedRows = []
 
-  function getSkipReason ({ row, fields, format }) {
-    if (row.hasExtraCells) return 'extraCells'
-    if (!fields.title) return 'missingTitle'
-    if (!fields.artist) return 'missingArtist'
-    if (isVinylOnly && isNonVinyl(format)) return 'notVinyl'
-    if (consumeSavedCopy(fields)) return 'duplicate'
+  function getSkipReason (convertedRow) {
+    if (convertedRow.problem !== null) return convertedRow.problem
+    if (duplicateRows.has(convertedRow)) return 'duplicate'
     return entries.length < capacity ? null : 'overLimit'
   }
 
-  for (const row of table.rows) {
-    const { rowNumber } = row
-    const { fields, createdAt, format, adjustments } = convertRow(row.cells)
-    const reason = getSkipReason({ row, fields, format })
+  for (const convertedRow of convertedRows) {
+    const { row: { rowNumber }, fields, createdAt, adjustments } = convertedRow
+    const reason = getSkipReason(convertedRow)
     if (reason !== null) {
-      const description = describeSkippedRow({ row, fields, format, reason })
-      skippedRows.push({ rowNumber, reason, description })
+      skippedRows.push({ rowNumber, reason, description: describeSkippedRow(convertedRow) })
       continue
     }
     entries.push({ rowNumber, fields, createdAt })

@@ -38,7 +38,7 @@ function detectDelimiter (text) {
  */
 function normalizeSyntax ({ text, delimiter }) {
   const boundary = `${delimiter}\\r\\n`
-  const quotationCell = `"[^"${boundary}]+" *[^" ${boundary}][^${boundary}]*`
+  const quotationCell = `"[^"${boundary}]+" *[^"\\s${delimiter}][^${boundary}]*`
   const quotedCell = '"[^"]*(?:""[^"]*)*"'
   const pattern = new RegExp(
     `(?<![^${boundary}]) *(?:(${quotationCell})|(${quotedCell}))|\\r\\n?`,
@@ -51,8 +51,8 @@ function normalizeSyntax ({ text, delimiter }) {
 }
 
 /**
- * Returns the non-blank rows of `text` as `{ rowNumber, cells }`, with trimmed cells. `rowNumber`
- * is the row that a spreadsheet shows. Throws ImportError for unbalanced quotes.
+ * Returns the non-blank rows of `text` as `{ rowNumber, cells, rawCells }`. `cells` are trimmed,
+ * and `rowNumber` is the row that a spreadsheet shows. Throws ImportError for unbalanced quotes.
  */
 export function parseCsvRows (text) {
   const delimiter = DELIMITER_HINT_PATTERN.exec(text)?.[1] ?? detectDelimiter(text)
@@ -70,7 +70,7 @@ export function parseCsvRows (text) {
       )
     }
     const cells = data.map((cell) => cell.trim())
-    if (cells.some(Boolean)) rows.push({ rowNumber, cells })
+    if (cells.some(Boolean)) rows.push({ rowNumber, cells, rawCells: data })
     // Bounds memory use. The exact check follows once the header is known.
     assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT)
   }

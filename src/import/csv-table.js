@@ -1,10 +1,11 @@
 import { formatNumber } from '#src/domain/display-format.js'
 import { unescapeFormula } from '#src/export/formula-escape.js'
 
-import { countFilledCells, splitHeader } from './csv-header.js'
+import { splitHeader } from './csv-header.js'
 import { assertRowCount, parseCsvRows } from './csv-rows.js'
 import { assertImportableHeader, identifySource } from './csv-sources.js'
 import { ImportError } from './import-error.js'
+import { isRowShifted, measureTable } from './shifted-rows.js'
 
 const SAMPLE_CELL_COUNT = 3
 const MIN_COLUMN_COUNT = 2
@@ -17,16 +18,6 @@ function assertLastRowComplete ({ text, headerCells, dataRows }) {
     `This file is cut short in row ${formatNumber(shortRow.rowNumber)}. ` +
     'Export or download it again, then choose the new file.'
   )
-}
-
-/** Returns the number of cells that a row may have without its cells counting as shifted. */
-function getTableWidth ({ headerCells, dataRows }) {
-  // A row with one cell is a heading or a footer, and says nothing about the columns.
-  const widths = dataRows.filter((row) => countFilledCells(row) > 1).map((row) => row.cells.length)
-  widths.sort((first, second) => first - second)
-  if (headerCells.length > 0) return Math.max(headerCells.length, widths[0] ?? 0)
-  const medianWidth = widths[Math.floor(widths.length / 2)]
-  return medianWidth ?? 0
 }
 
 function getSampleCells ({ rows, cellIndex }) {
@@ -52,14 +43,12 @@ function normalizeNewlines (cell) {
   return cell.includes('\r') ? cell.replace(/\r\n?/g, '\n') : cell
 }
 
-function createRows ({ source, headerCells, dataRows, width }) {
+function createRows ({ source, dataRows, tableWidths }) {
   const decodeCell = source === 'sidecount' ? unescapeFormula : normalizeNewlines
-  // When every line ends with a delimiter, a shifted cell lands under the header's empty last cell.
-  const namedWidth = headerCells.findLastIndex(Boolean) + 1 || width
-  return dataRows.map(({ rowNumber, cells }) => ({
-    rowNumber,
-    cells: cells.map(decodeCell),
-    hasExtraCells: cells.length > width && cells.slice(namedWidth).some(Boolean)
+  return dataRows.map((row) => ({
+    rowNumber: row.rowNumber,
+    cells: row.cells.map(decodeCell),
+    hasExtraCells: isRowShifted({ row, tableWidths })
   }))
 }
 
@@ -80,9 +69,9 @@ export function parseCsvTable (text) {
   const { source } = identifySource(headerCells)
   if (source !== 'spreadsheet') assertLastRowComplete({ text, headerCells, dataRows })
 
-  const width = getTableWidth({ headerCells, dataRows })
-  const rows = createRows({ source, headerCells, dataRows, width })
-  const columns = createColumns({ headerCells, rows, width })
+  const tableWidths = measureTable({ headerCells, dataRows })
+  const rows = createRows({ source, dataRows, tableWidths })
+  const columns = createColumns({ headerCells, rows, width: tableWidths.width })
   if (columns.length < MIN_COLUMN_COUNT) {
     throw new ImportError(
       'This file has only one column. Put the artist and the title in separate columns, ' +

@@ -22,6 +22,7 @@ const TIME_PATTERN = /[t\s](\d{1,2}):(\d{2})(:\d{2}(?:\.\d{3})?)?[.\d]*\s?([ap]m
 // Weekdays, ordinal suffixes and connecting words: "Monday, 1st of May", "1 de mayo de 2020".
 const FILLER_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(?:st|nd|rd|th|er)\b|\b(?:of|de)\b/g
 const SEPARATOR_PATTERN = /[\s,./-]+/
+const ISO_DATE_PATTERN = /^(\d{4})-([01]\d)-([0-3]\d)$/
 const YEAR_PATTERN = /^\d{4}$/
 const DAY_PATTERN = /^([0-2]?\d|3[01])$/
 const MONTH_PATTERN = /^(0?\d|1[0-2])$/
@@ -37,6 +38,10 @@ function getMonthNumber (token) {
  * is not a date. Only `year` is set when the day is absent or its order is ambiguous.
  */
 function parseDateParts (text) {
+  // Saves tokenising the form that every row of a Discogs export has.
+  const isoMatch = ISO_DATE_PATTERN.exec(text)
+  if (isoMatch !== null) return { year: isoMatch[1], month: isoMatch[2], day: isoMatch[3] }
+
   const tokens = text.replace(FILLER_PATTERN, '').split(SEPARATOR_PATTERN).filter(Boolean)
   const yearIndex = tokens.findIndex((token) => YEAR_PATTERN.test(token))
   if (yearIndex === -1 || tokens.length < 2 || tokens.length > 3) return undefined
@@ -59,10 +64,10 @@ function padDigits (value) {
 }
 
 /** Returns the ISO 8601 time, with its offset if any, for a TIME_PATTERN match. */
-function formatIsoTime ([, hourText, minutes, seconds = ':00', meridiem, zone = '']) {
+function formatIsoTime ([, hourText, minutes, seconds = ':00', meridiem, zone]) {
   const meridiemOffset = meridiem === 'pm' ? 12 : 0
-  const hours = meridiem === undefined ? hourText : (hourText % 12) + meridiemOffset
-  const offset = zone.replace(/z|utc/, 'Z').replace(/(\d{2})(\d{2})/, '$1:$2')
+  const hours = meridiem === undefined ? hourText : (Number(hourText) % 12) + meridiemOffset
+  const offset = zone?.replace(/z|utc/, 'Z').replace(/(\d{2})(\d{2})/, '$1:$2') ?? ''
   return `${padDigits(hours)}:${minutes}${seconds}${offset}`
 }
 

@@ -1,17 +1,20 @@
+import { weakMapMemoize } from '@reduxjs/toolkit'
 import { z } from 'zod'
 
 import { NAME_MAX_LENGTH } from '#src/domain/field-schemas.js'
 import { createRecordFieldsSchema, NOTES_MAX_LENGTH } from '#src/domain/record-schema.js'
 
+import { memoizeByValue } from './memoize.js'
 import { estimatePlayMinutes } from './play-minutes.js'
-import {
-  createRowReader,
-  describeCell,
-  describeTruncation,
-  formatNoteLine,
-  memoizeByValue
-} from './row-reader.js'
-import { truncateText } from './truncate-text.js'
+import { createRowReader } from './row-reader.js'
+import { describeCell, describeTruncation, formatNoteLine, truncateText } from './row-text.js'
+
+/** Memoised because the row reader caches its results by schema. */
+const getFieldSchemas = weakMapMemoize((now) => ({
+  ...createRecordFieldsSchema({ now }).shape,
+  // The length is limited once the other cells are appended.
+  notes: z.string()
+}))
 
 function describeInvalidCell ({ label, cell, isTruncated }) {
   if (!isTruncated) return `${describeCell({ label, cell })} moved to notes`
@@ -20,8 +23,7 @@ function describeInvalidCell ({ label, cell, isTruncated }) {
 
 /** Returns a function from a row's cells to `{ fields, createdAt, format, adjustments }`. */
 export function createRecordConverter ({ table, options, collection, now }) {
-  // The length of the notes is limited below, once the other cells are appended.
-  const fieldSchemas = { ...createRecordFieldsSchema({ now }).shape, notes: z.string() }
+  const fieldSchemas = getFieldSchemas(now)
   const emptyFields = Object.fromEntries(Object.keys(fieldSchemas).map((field) => [field, null]))
   const readRow = createRowReader({ table, options, fieldSchemas, now })
   const { defaultMinutesPerPlay } = collection.settings

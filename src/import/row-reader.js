@@ -1,40 +1,25 @@
-import { formatNumber } from '#src/domain/display-format.js'
+import { weakMapMemoize } from '@reduxjs/toolkit'
+
 import { createPastTimestampSchema, NAME_MAX_LENGTH } from '#src/domain/field-schemas.js'
 
-import { getCellParsers } from './cell-parsers.js'
-import { APPEND_FIELD, FIELD_LABELS } from './column-fields.js'
-import { createExcerpt, truncateText } from './truncate-text.js'
+import { getCellParser } from './cell-parsers.js'
+import { APPEND_FIELD, FIELD_LABELS, REQUIRED_FIELDS } from './column-fields.js'
+import { memoizeByValue } from './memoize.js'
+import { truncateText } from './row-text.js'
 
-const NAME_FIELDS = ['title', 'artist']
-const EMPTY_RESULT = { success: true, data: null }
+const getCreatedAtSchema = weakMapMemoize((now) => createPastTimestampSchema({ now }))
 
-/** Memoises a function of one primitive. Years, grades, labels and formats repeat in a file. */
-export function memoizeByValue (compute) {
-  const results = new Map()
-  return (value) => {
-    if (!results.has(value)) results.set(value, compute(value))
-    return results.get(value)
-  }
-}
-
-export function formatNoteLine ({ label, cell }) {
-  return label === null ? cell : `${label}: ${cell}`
-}
-
-export function describeCell ({ label, cell }) {
-  return `${label ?? 'Text'} “${createExcerpt(cell)}”`
-}
-
-export function describeTruncation ({ label, maxLength }) {
-  return `${label} shortened to ${formatNumber(maxLength)} characters`
-}
-
-function createCellValidator ({ schema, parseCell = (cell) => cell }) {
+/**
+ * Years, grades, labels and formats repeat in a file, and every cell repeats when the plan is
+ * recalculated. Results are therefore cached, for as long as `table` is referenced.
+ */
+const getCellValidator = weakMapMemoize((table, field, schema) => {
+  const parseCell = getCellParser({ source: table.source, field })
   return memoizeByValue((cell) => {
     const input = parseCell(cell)
-    return input === '' ? EMPTY_RESULT : schema.safeParse(input)
+    return input === '' ? null : schema.safeParse(input)
   })
-}
+})
 
 /**
  * Returns a function from a row's cells to `{ values, invalidCells, appendedCells }`.
@@ -44,8 +29,7 @@ function createCellValidator ({ schema, parseCell = (cell) => cell }) {
  * - `appendedCells` holds `{ label, cell }` for the APPEND_FIELD columns.
  */
 export function createRowReader ({ table, options, fieldSchemas, now }) {
-  const schemas = { ...fieldSchemas, createdAt: createPastTimestampSchema({ now }) }
-  const cellParsers = getCellParsers(table.source)
+  const schemas = { ...fieldSchemas, createdAt: getCreatedAtSchema(now) }
   const columns = table.columns.map((column, index) => ({
     ...column,
     field: options.columnFields[index]
@@ -57,7 +41,7 @@ export function createRowReader ({ table, options, fieldSchemas, now }) {
       field,
       cellIndex,
       label: FIELD_LABELS[options.destination][field],
-      validateCell: createCellValidator({ schema: schemas[field], parseCell: cellParsers[field] })
+      validateCell: getCellValidator(table, field, schemas[field])
     }))
 
   return function readRow (cells) {
@@ -65,13 +49,13 @@ export function createRowReader ({ table, options, fieldSchemas, now }) {
     const invalidCells = []
     for (const { field, cellIndex, label, validateCell } of fieldColumns) {
       const cell = cells[cellIndex]
-      if (!cell) continue
-      const result = validateCell(cell)
+      const result = cell ? validateCell(cell) : null
+      if (result === null) continue
       if (result.success) {
         values[field] = result.data
         continue
       }
-      const isTruncated = NAME_FIELDS.includes(field)
+      const isTruncated = REQUIRED_FIELDS.includes(field)
       if (isTruncated) values[field] = truncateText({ text: cell, maxLength: NAME_MAX_LENGTH })
       invalidCells.push({ label, cell, isTruncated })
     }

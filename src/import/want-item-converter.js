@@ -5,8 +5,8 @@ import { NAME_MAX_LENGTH, TEXT_MAX_LENGTH } from '#src/domain/field-schemas.js'
 import { wantItemFieldsSchema } from '#src/domain/want-item-schema.js'
 
 import { findCurrency } from './price-parsers.js'
-import { createRowReader, describeCell, describeTruncation, formatNoteLine } from './row-reader.js'
-import { truncateText } from './truncate-text.js'
+import { createRowReader } from './row-reader.js'
+import { describeCell, describeTruncation, formatNoteLine, truncateText } from './row-text.js'
 
 // The length of the format note is limited below, once the other cells are appended.
 const FIELD_SCHEMAS = { ...wantItemFieldsSchema.shape, format: z.string() }
