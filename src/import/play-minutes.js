@@ -10,14 +10,14 @@ const LENGTH_PATTERN = /^(?:(\d{1,2}):)?(\d{1,3}):([0-5]\d)$/
 const SPREADSHEET_LENGTH_PATTERN = /^([1-9]\d:\d{2}):00$/
 const MINUTES_PATTERN = /^(\d+) ?min[a-z]*\.?$/i
 
-/** Returns the whole minutes of `m:ss`, `h:mm:ss` or "42 min", at most 120, or undefined. */
+/** Returns the whole minutes of `m:ss`, `h:mm:ss` or "42 min", from 1 to 120, or undefined. */
 export function parseLength (cell) {
   const length = cell.replace(SPREADSHEET_LENGTH_PATTERN, '$1').replace(MINUTES_PATTERN, '$1:00')
   const match = LENGTH_PATTERN.exec(length)
   if (match === null) return undefined
   const [, hours = 0, minutes, seconds] = match
   const totalMinutes = Math.round(Number(hours) * 60 + Number(minutes) + Number(seconds) / 60)
-  return Math.min(totalMinutes, MAX_MINUTES_PER_PLAY)
+  return Math.min(Math.max(totalMinutes, 1), MAX_MINUTES_PER_PLAY)
 }
 
 function getDiscMinutes ({ medium, defaultMinutesPerPlay }) {

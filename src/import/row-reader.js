@@ -1,13 +1,21 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
+import dayjs from 'dayjs'
 
-import { createPastTimestampSchema, NAME_MAX_LENGTH } from '#src/domain/field-schemas.js'
+import { NAME_MAX_LENGTH, timestampSchema } from '#src/domain/field-schemas.js'
 
 import { getCellParser } from './cell-parsers.js'
 import { APPEND_FIELD, FIELD_LABELS, REQUIRED_FIELDS } from './column-fields.js'
 import { memoizeByValue } from './memoize.js'
 import { truncateText } from './row-text.js'
 
-const getCreatedAtSchema = weakMapMemoize((now) => createPastTimestampSchema({ now }))
+/** Today's date, or a time from another zone, can be up to a day ahead. It becomes `now`. */
+const getCreatedAtSchema = weakMapMemoize((now) => {
+  const importedAt = now.toISOString()
+  const maxTimestamp = dayjs(now).add(1, 'day').toISOString()
+  return timestampSchema
+    .refine((timestamp) => timestamp <= maxTimestamp)
+    .transform((timestamp) => timestamp > importedAt ? importedAt : timestamp)
+})
 
 /**
  * Years, grades, labels and formats repeat in a file, and every cell repeats when the plan is
