@@ -7,9 +7,14 @@ export function formatNumber (value) {
   return String(value).replace(/^\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','))
 }
 
-/** Returns "1 play" or "1,200 plays". `noun` must have a regular plural. */
+/** `noun` must have a regular plural. */
+export function pluralizeNoun (count, noun) {
+  return count === 1 ? noun : `${noun}s`
+}
+
+/** Returns "1 play" or "1,200 plays". */
 export function formatCount (count, noun) {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`
+  return `${formatNumber(count)} ${pluralizeNoun(count, noun)}`
 }
 
 export function formatHours (hours) {

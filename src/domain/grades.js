@@ -14,7 +14,7 @@ export const GRADE_NAMES = {
   G: 'Good',
   F: 'Fair',
   P: 'Poor',
-  Generic: 'Generic sleeve',
+  Generic: 'Generic',
   None: 'No sleeve'
 }
 
@@ -40,4 +40,9 @@ export const SLEEVE_GRADE_DESCRIPTIONS = {
   P: 'Barely holds the record.',
   Generic: 'Plain or company sleeve.',
   None: 'The record only.'
+}
+
+/** `grade` may be null. */
+export function getGradeName (grade) {
+  return GRADE_NAMES[grade] ?? 'Not graded'
 }

@@ -2,11 +2,16 @@ import { MAX_BATCH_SIZE } from './storage-layout.js'
 
 /**
  * Returns a serial queue of writes to `storage`. A failed write stays queued until the next
- * `enqueue` or `flush`. `onStatusChange({ pendingWriteCount, hasWriteFailed })` follows each batch.
+ * `enqueue` or `flush`. `onStatusChange({ pendingWriteCount, hasWriteFailed })` reports progress.
  */
 export function createWriteQueue ({ storage, onStatusChange }) {
   const pendingValues = new Map()
   let activeFlush = null
+  let hasWriteFailed = false
+
+  function reportStatus () {
+    onStatusChange({ pendingWriteCount: pendingValues.size, hasWriteFailed })
+  }
 
   function getBatch (matchesValue) {
     const batch = []
@@ -37,10 +42,12 @@ export function createWriteQueue ({ storage, onStatusChange }) {
           // A key that changed again during the write stays queued.
           if (pendingValues.get(key) === value) pendingValues.delete(key)
         }
-        onStatusChange({ pendingWriteCount: pendingValues.size, hasWriteFailed: false })
+        hasWriteFailed = false
+        reportStatus()
       }
     } catch {
-      onStatusChange({ pendingWriteCount: pendingValues.size, hasWriteFailed: true })
+      hasWriteFailed = true
+      reportStatus()
     }
     activeFlush = null
   }
@@ -55,6 +62,7 @@ export function createWriteQueue ({ storage, onStatusChange }) {
   function enqueue (changes) {
     if (changes.length === 0) return
     for (const [key, value] of changes) pendingValues.set(key, value)
+    reportStatus()
     flush()
   }
 

@@ -25,7 +25,7 @@ const rootReducer = combineSlices(
 )
 
 /** Returns a store that writes every change to `storage` once `loadCollection` has succeeded. */
-export function createStore ({ storage, billing }) {
+export function createStore ({ storage, billing, fileService }) {
   const writeQueue = createWriteQueue({
     storage,
     onStatusChange: (status) => store.dispatch(setWriteStatus(status))
@@ -35,7 +35,7 @@ export function createStore ({ storage, billing }) {
     reducer: rootReducer,
     devTools: false,
     middleware: (getDefaultMiddleware) => getDefaultMiddleware({
-      thunk: { extraArgument: { storage, billing, writeQueue } },
+      thunk: { extraArgument: { storage, billing, fileService, writeQueue } },
       // Both development checks traverse the whole collection on every action.
       immutableCheck: false,
       serializableCheck: false

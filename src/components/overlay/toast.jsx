@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native'
+import { useCallback, useEffect } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated, { Easing, useSharedValue, withTiming } from 'react-native-reanimated'
+import { useDispatch } from 'react-redux'
+
+import { TextLink } from '#src/components/common/text-link.jsx'
+import { Caption, Text } from '#src/components/common/text.jsx'
+import { useAnnouncement } from '#src/hooks/use-announcement.js'
+import { useDragToDismiss } from '#src/hooks/use-drag-to-dismiss.js'
+import { useTheme } from '#src/hooks/use-theme.js'
+import { ROUTES } from '#src/navigation/routes.js'
+import { dismissToast, UNDO_TIMEOUT_MS } from '#src/store/toasts.js'
+import { FADE_TIMING } from '#src/styles/motion.js'
+import { MIN_TARGET_SIZE, SPACING } from '#src/styles/spacing.js'
+
+const DISMISS_DISTANCE = 24
+const COUNTDOWN_TIMING = { duration: UNDO_TIMEOUT_MS, easing: Easing.linear }
+
+function ToastLine ({ message, actionLabel, onPress }) {
+  return (
+    <View style={styles.line}>
+      <Text color='background'>{message}</Text>
+      {actionLabel && (
+        <>
+          <Text aria-hidden color='background'>{'\u00a0·\u00a0'}</Text>
+          <TextLink label={actionLabel} variant='bodyStrong' color='background' onPress={onPress} />
+        </>
+      )}
+    </View>
+  )
+}
+
+export function Toast ({ toast: { id, message, detail, undoAction, hasStylusPrompt } }) {
+  const theme = useTheme()
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
+  const closeToast = useCallback(() => dispatch(dismissToast(id)), [dispatch, id])
+  const { gesture, dragOffset } = useDragToDismiss({
+    dismissDistance: DISMISS_DISTANCE,
+    onDismiss: closeToast
+  })
+  const opacity = useSharedValue(0)
+  const remainingRatio = useSharedValue(1)
+  useAnnouncement([message, detail, undoAction && 'Undo available'].filter(Boolean).join('. '))
+
+  useEffect(() => {
+    opacity.set(withTiming(1, FADE_TIMING))
+    remainingRatio.set(withTiming(0, COUNTDOWN_TIMING))
+  }, [opacity, remainingRatio])
+
+  function undoChange () {
+    dispatch(undoAction)
+    closeToast()
+  }
+
+  function openStylusForm () {
+    closeToast()
+    navigation.navigate(ROUTES.stylusForm)
+  }
+
+  const surfaceStyle = {
+    opacity,
+    transform: [{ translateY: dragOffset }],
+    backgroundColor: theme.foreground,
+    boxShadow: `0 4px 16px ${theme.shadow}`
+  }
+  const countdownStyle = {
+    transform: [{ scaleX: remainingRatio }],
+    backgroundColor: theme.controlOutline
+  }
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View role='status' testID='toast' style={[styles.toast, surfaceStyle]}>
+        <ToastLine message={message} actionLabel={undoAction && 'Undo'} onPress={undoChange} />
+        {detail && (
+          <View style={styles.detail}>
+            <Caption color='background' numberOfLines={3}>{detail}</Caption>
+          </View>
+        )}
+        {hasStylusPrompt && (
+          <View style={[styles.prompt, { borderColor: theme.foregroundMuted }]}>
+            <ToastLine message='No stylus' actionLabel='Add a stylus' onPress={openStylusForm} />
+          </View>
+        )}
+        <Animated.View style={[styles.countdown, countdownStyle]} />
+      </Animated.View>
+    </GestureDetector>
+  )
+}
+
+const styles = StyleSheet.create({
+  toast: { paddingHorizontal: SPACING.lg, paddingVertical: 6 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    minHeight: MIN_TARGET_SIZE
+  },
+  detail: { marginTop: -SPACING.sm, paddingBottom: 10, pointerEvents: 'none' },
+  prompt: { borderTopWidth: 1 },
+  countdown: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 2,
+    transformOrigin: 'left'
+  }
+})

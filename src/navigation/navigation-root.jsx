@@ -1,0 +1,30 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { useMemo } from 'react'
+
+import { StorageBanner } from '#src/components/layout/storage-banner.jsx'
+import { OverlayHost } from '#src/components/overlay/overlay-host.jsx'
+import { ToastHost } from '#src/components/overlay/toast-host.jsx'
+import { useAppLifecycle } from '#src/hooks/use-app-lifecycle.js'
+import { useTheme } from '#src/hooks/use-theme.js'
+import { StackNavigator } from './stack-navigator.jsx'
+
+/** The navigator, with the storage banner, toasts, sheets and dialogs layered above it. */
+export function NavigationRoot () {
+  const { background } = useTheme()
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background]
+  )
+  useAppLifecycle()
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <OverlayHost>
+        <ToastHost>
+          <StorageBanner>
+            <StackNavigator />
+          </StorageBanner>
+        </ToastHost>
+      </OverlayHost>
+    </NavigationContainer>
+  )
+}

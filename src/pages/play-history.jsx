@@ -1,0 +1,63 @@
+import { useMemo, useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { DayHeader, PlayRow } from '#src/components/care/play-history-rows.jsx'
+import { Button } from '#src/components/common/button.jsx'
+import { EmptyState } from '#src/components/common/empty-state.jsx'
+import { StackHeader } from '#src/components/layout/page-header.jsx'
+import { PageList } from '#src/components/layout/page-list.jsx'
+import { Page } from '#src/components/layout/page.jsx'
+import { ROUTES } from '#src/navigation/routes.js'
+import { selectPlayCount, selectPlayHistory } from '#src/store/listening-selectors.js'
+
+const PAGE_PLAY_COUNT = 200
+
+function createListItems (days) {
+  return days.flatMap((day) => [
+    { id: day.startedAt, type: 'day', day },
+    ...day.plays.map((play) => ({ id: play.id, type: 'play', play }))
+  ])
+}
+
+const getItemType = (item) => item.type
+
+function renderItem ({ item }) {
+  return item.type === 'day' ? <DayHeader day={item.day} /> : <PlayRow play={item.play} />
+}
+
+export function PlayHistoryPage ({ navigation }) {
+  const [minPlayCount, setMinPlayCount] = useState(PAGE_PLAY_COUNT)
+  const totalPlayCount = useSelector(selectPlayCount)
+  const days = useSelector((state) => selectPlayHistory(state, minPlayCount))
+  const items = useMemo(() => createListItems(days), [days])
+
+  function loadOlderPlays () {
+    const loadedPlayCount = items.length - days.length
+    if (loadedPlayCount < totalPlayCount) setMinPlayCount(loadedPlayCount + PAGE_PLAY_COUNT)
+  }
+
+  return (
+    <Page>
+      <StackHeader title='Play history' />
+      <PageList
+        data={items}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        onEndReached={loadOlderPlays}
+        onEndReachedThreshold={2}
+        ListEmptyComponent={
+          <EmptyState
+            iconName='play'
+            title='No plays yet'
+            message='Tap Log play when you put a record on, and it appears here.'
+          >
+            <Button
+              label='Go to your shelf'
+              onPress={() => navigation.popTo(ROUTES.tabs, { screen: ROUTES.shelf })}
+            />
+          </EmptyState>
+        }
+      />
+    </Page>
+  )
+}
