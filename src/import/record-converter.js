@@ -1,4 +1,3 @@
-import { weakMapMemoize } from '@reduxjs/toolkit'
 import { z } from 'zod'
 
 import { NAME_MAX_LENGTH } from '#src/domain/field-schemas.js'
@@ -10,8 +9,8 @@ import { createRowReader } from './row-reader.js'
 import { describeCell, describeTruncation, formatNoteLine, truncateText } from './row-text.js'
 
 /** Memoised because the row reader caches its results by schema. */
-const getFieldSchemas = weakMapMemoize((now) => ({
-  ...createRecordFieldsSchema({ now }).shape,
+const getFieldSchemas = memoizeByValue((currentYear) => ({
+  ...createRecordFieldsSchema({ now: new Date(currentYear, 0) }).shape,
   // The length is limited once the other cells are appended.
   notes: z.string()
 }))
@@ -23,7 +22,7 @@ function describeInvalidCell ({ label, cell, isTruncated }) {
 
 /** Returns a function from a row's cells to `{ fields, createdAt, format, adjustments }`. */
 export function createRecordConverter ({ table, options, collection, now }) {
-  const fieldSchemas = getFieldSchemas(now)
+  const fieldSchemas = getFieldSchemas(now.getFullYear())
   const emptyFields = Object.fromEntries(Object.keys(fieldSchemas).map((field) => [field, null]))
   const readRow = createRowReader({ table, options, fieldSchemas, now })
   const { defaultMinutesPerPlay } = collection.settings

@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
 import dayjs from 'dayjs'
 
+import { getCalendarDate } from '#src/domain/calendar.js'
 import { NAME_MAX_LENGTH, timestampSchema } from '#src/domain/field-schemas.js'
 
 import { getCellParser } from './cell-parsers.js'
@@ -8,13 +9,10 @@ import { APPEND_FIELD, FIELD_LABELS, REQUIRED_FIELDS } from './column-fields.js'
 import { memoizeByValue } from './memoize.js'
 import { truncateText } from './row-text.js'
 
-/** Today's date, or a time from another zone, can be up to a day ahead. It becomes `now`. */
-const getCreatedAtSchema = weakMapMemoize((now) => {
-  const importedAt = now.toISOString()
-  const maxTimestamp = dayjs(now).add(1, 'day').toISOString()
-  return timestampSchema
-    .refine((timestamp) => timestamp <= maxTimestamp)
-    .transform((timestamp) => timestamp > importedAt ? importedAt : timestamp)
+/** Accepts times up to the end of the day after `today`, for a file from another time zone. */
+const getCreatedAtSchema = memoizeByValue((today) => {
+  const maxTimestamp = dayjs(today).add(2, 'day').toISOString()
+  return timestampSchema.refine((timestamp) => timestamp < maxTimestamp)
 })
 
 /**
@@ -37,7 +35,8 @@ const getCellValidator = weakMapMemoize((table, field, schema) => {
  * - `appendedCells` holds `{ label, cell }` for the APPEND_FIELD columns.
  */
 export function createRowReader ({ table, options, fieldSchemas, now }) {
-  const schemas = { ...fieldSchemas, createdAt: getCreatedAtSchema(now) }
+  const schemas = { ...fieldSchemas, createdAt: getCreatedAtSchema(getCalendarDate(now)) }
+  const importedAt = now.toISOString()
   const columns = table.columns.map((column, index) => ({
     ...column,
     field: options.columnFields[index]
@@ -67,6 +66,7 @@ export function createRowReader ({ table, options, fieldSchemas, now }) {
       if (isTruncated) values[field] = truncateText({ text: cell, maxLength: NAME_MAX_LENGTH })
       invalidCells.push({ label, cell, isTruncated })
     }
+    if (values.createdAt > importedAt) values.createdAt = importedAt
 
     const appendedCells = appendedColumns
       .map(({ name, cellIndex }) => ({ label: name, cell: cells[cellIndex] }))
