@@ -1,8 +1,10 @@
 // Builds the iOS and Android release bundles into build/ and compiles them to Hermes bytecode.
 import { execFileSync } from 'node:child_process'
-import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs'
+import { mkdirSync, rmSync, statSync } from 'node:fs'
 import { createRequire } from 'node:module'
 import path from 'node:path'
+
+import { readModulePaths } from './source-map.js'
 
 const PLATFORMS = ['ios', 'android']
 const PROJECT_DIRECTORY = path.dirname(import.meta.dirname)
@@ -31,10 +33,8 @@ function createBundle ({ platform, bundlePath, sourceMapPath }) {
 }
 
 function assertNoDevModules (sourceMapPath) {
-  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'))
-  const devModules = sections
-    .flatMap((section) => section.map.sources)
-    .filter((source) => source.startsWith(DEV_DIRECTORY))
+  const devModules = readModulePaths(sourceMapPath)
+    .filter((modulePath) => modulePath.startsWith(DEV_DIRECTORY))
   if (devModules.length > 0) {
     throw new Error(`The release bundle contains modules from dev/:\n${devModules.join('\n')}`)
   }

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StatusBar, useColorScheme } from 'react-native'
+import { useColorScheme } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
@@ -15,11 +15,9 @@ import { createStore } from '#src/store/create-store.js'
 import { DARK_THEME, LIGHT_THEME } from '#src/styles/themes.js'
 
 function DeviceProviders ({ children }) {
-  const isDark = useColorScheme() === 'dark'
-  const theme = isDark ? DARK_THEME : LIGHT_THEME
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.background }}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ThemeContext value={theme}>{children}</ThemeContext>

@@ -1,3 +1,14 @@
+/* Glyphs that Commit Mono lacks fall back to a sans-serif, as they do on a phone. */
+@font-face {
+  font-family: CommitMono-400Regular;
+  src: local('Roboto'), local('Arial'), local('DejaVu Sans');
+}
+
+@font-face {
+  font-family: CommitMono-700Regular;
+  src: local('Roboto Bold'), local('Arial Bold'), local('DejaVu Sans Bold');
+}
+
 @font-face {
   font-family: CommitMono-400Regular;
   src: url('../../assets/fonts/CommitMono-400Regular.otf');

@@ -17,9 +17,13 @@ export function formatCount (count, noun) {
   return `${formatNumber(count)} ${pluralizeNoun(count, noun)}`
 }
 
+/** Rounds to one decimal place. `toFixed` alone rounds 0.15 down, because of its binary value. */
+export function roundHours (hours) {
+  return Math.round(hours * 10) / 10
+}
+
 export function formatHours (hours) {
-  // `toFixed` alone rounds 0.15 down, because its binary value is below 0.15.
-  return formatNumber((Math.round(hours * 10) / 10).toFixed(1))
+  return formatNumber(roundHours(hours).toFixed(1))
 }
 
 /** Returns "40 min" below one hour and "1.5 h" from there. */

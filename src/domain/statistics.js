@@ -3,6 +3,7 @@ import dayjs from 'dayjs'
 import { getTimestampDaysAgo } from './calendar.js'
 import { MEDIA_GRADES, SLEEVE_GRADES } from './grades.js'
 import { getPlaysSince } from './record-summary.js'
+import { compareValues } from './text.js'
 
 const MONTH_COUNT = 12
 const MOST_PLAYED_COUNT = 10
@@ -25,7 +26,9 @@ function getMostPlayedRecords (recordDocuments) {
   return recordDocuments
     .filter(({ plays }) => plays.length > 0)
     .map(({ record, plays }) => ({ record, playCount: plays.length }))
-    .sort((first, second) => second.playCount - first.playCount)
+    .sort((first, second) =>
+      second.playCount - first.playCount || compareValues(first.record.title, second.record.title)
+    )
     .slice(0, MOST_PLAYED_COUNT)
 }
 

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useColorScheme } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 
 import { BarcodeFormPage } from '#src/pages/barcode-form.jsx'
@@ -24,17 +25,20 @@ import { TabNavigator } from './tab-navigator.jsx'
 
 const Stack = createNativeStackNavigator()
 
+const SCANNER_OPTIONS = { statusBarStyle: 'light' }
+
 /** Every route is a card: on iOS, a native modal would cover the toasts and dialogs. */
 export function StackNavigator () {
   const animation = useReducedMotion() ? 'fade' : 'default'
+  const statusBarStyle = useColorScheme() === 'dark' ? 'light' : 'dark'
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation, statusBarStyle }}>
       <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
       <Stack.Screen name={ROUTES.recordDetail} component={RecordDetailPage} />
       <Stack.Screen name={ROUTES.recordForm} component={RecordFormPage} />
       <Stack.Screen name={ROUTES.playForm} component={PlayFormPage} />
       <Stack.Screen name={ROUTES.cleaningForm} component={CleaningFormPage} />
-      <Stack.Screen name={ROUTES.scanner} component={ScannerPage} />
+      <Stack.Screen name={ROUTES.scanner} component={ScannerPage} options={SCANNER_OPTIONS} />
       <Stack.Screen name={ROUTES.barcodeForm} component={BarcodeFormPage} />
       <Stack.Screen name={ROUTES.releaseSearchForm} component={ReleaseSearchFormPage} />
       <Stack.Screen name={ROUTES.lookupResult} component={LookupResultPage} />

@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form'
 
 import { FormPage } from '#src/components/form/form-page.jsx'
 import { TextField } from '#src/components/form/text-field.jsx'
+import { BarcodeIllustration } from '#src/components/lookup/barcode-illustration.jsx'
 import { barcodeCriteriaSchema } from '#src/musicbrainz/search-query.js'
 import { ROUTES } from '#src/navigation/routes.js'
 
@@ -11,6 +12,7 @@ export function BarcodeFormPage ({ navigation }) {
   const openLookup = (criteria) => navigation.navigate(ROUTES.lookupResult, { criteria })
   return (
     <FormPage title='Type barcode' form={form} submitLabel='Look up' onSubmit={openLookup}>
+      <BarcodeIllustration />
       <TextField
         autoFocus
         name='barcode'

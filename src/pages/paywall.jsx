@@ -12,7 +12,8 @@ import { showToast } from '#src/store/toasts.js'
 const OPTIONAL_INTRODUCTION = 'The free plan stays yours either way. Sidecount Pro adds:'
 
 function describeLimit (limitText) {
-  return `The free plan holds ${limitText}, and yours stay either way. Sidecount Pro adds:`
+  return `The free plan holds ${limitText}. What you have saved stays yours either way. ` +
+    'Sidecount Pro adds:'
 }
 
 const OFFERS_BY_REASON = {

@@ -1,6 +1,4 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
-import { StatusBar } from 'react-native'
 
 import { Button } from '#src/components/common/button.jsx'
 import { IconButton } from '#src/components/common/icon-button.jsx'
@@ -16,7 +14,6 @@ import { DARK_THEME } from '#src/styles/themes.js'
 
 /** Dark in both themes, like the system camera. */
 export function ScannerPage ({ navigation }) {
-  const isFocused = useIsFocused()
   const permissionStatus = useCameraPermission()
   const [errorReason, setErrorReason] = useState(null)
   const [hasTorch, setHasTorch] = useState(false)
@@ -26,7 +23,6 @@ export function ScannerPage ({ navigation }) {
 
   return (
     <ThemeContext value={DARK_THEME}>
-      {isFocused && <StatusBar barStyle='light-content' />}
       <Page>
         <StackHeader title='Scan barcode' hasCloseButton>
           {isScanning && hasTorch && (

@@ -8,6 +8,7 @@ import { Panel, PanelFigure, PanelFigures } from '#src/components/common/panel.j
 import { Section, SectionBody } from '#src/components/common/section.jsx'
 import { StackHeader } from '#src/components/layout/page-header.jsx'
 import { Page, PageContent } from '#src/components/layout/page.jsx'
+import { Spines } from '#src/components/record/spines.jsx'
 import { GradeSplit } from '#src/components/stats/grade-split.jsx'
 import { MonthChart } from '#src/components/stats/month-chart.jsx'
 import { MostPlayed } from '#src/components/stats/most-played.jsx'
@@ -60,6 +61,7 @@ export function StatsPage () {
       <StackHeader title='Stats' />
       <PageContent testID='stats'>
         {isPro && <Statistics />}
+        {!isPro && <Spines />}
         {!isPro && (
           <LockedPanel
             reason='statistics'

@@ -12,6 +12,7 @@ import {
   calculateStylusWear,
   projectStylusEnd
 } from '#src/domain/stylus-wear.js'
+import { compareValues } from '#src/domain/text.js'
 import { selectNow } from './clock.js'
 import { selectRecordDocument, selectRecordDocuments } from './record-documents.js'
 import { selectActiveStylus, selectStylus } from './styluses.js'
@@ -37,7 +38,10 @@ export const selectDueRecords = createSelector(
       record: recordDocument.record,
       playCountSinceCleaning: summarizeRecordDocument(recordDocument).playCountSinceCleaning
     }))
-    .sort((first, second) => second.playCountSinceCleaning - first.playCountSinceCleaning)
+    .sort((first, second) =>
+      second.playCountSinceCleaning - first.playCountSinceCleaning ||
+      compareValues(first.record.title, second.record.title)
+    )
 )
 
 export const selectStylusWear = createSelector(

@@ -20,7 +20,6 @@ export function Button ({
   variant = 'outlined',
   isSmall = false,
   isBusy = false,
-  disabled = false,
   style,
   ...touchableProps
 }) {
@@ -29,8 +28,7 @@ export function Button ({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      isBusy={isBusy}
       style={[
         styles.button,
         !isSmall && styles.large,

@@ -67,7 +67,7 @@ export function PanelFigure ({ value, unit, label, isDue = false }) {
 const styles = StyleSheet.create({
   panel: { gap: SPACING.md, padding: 18, borderWidth: 1 },
   scanlines: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  figures: { gap: SPACING.md },
+  figures: { rowGap: SPACING.md, columnGap: SPACING.xl },
   figureRow: { flexDirection: 'row', flexWrap: 'wrap' },
   figure: { flexGrow: 1, gap: 2, maxWidth: '100%' }
 })

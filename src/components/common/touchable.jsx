@@ -3,16 +3,17 @@ import { Pressable, StyleSheet } from 'react-native'
 import { MIN_TARGET_SIZE } from '#src/styles/spacing.js'
 
 /** The base of every control: the minimum touch target, with pressed and disabled states. */
-export function Touchable ({ role = 'button', disabled, style, ...pressableProps }) {
+export function Touchable ({ role = 'button', disabled, isBusy, style, ...pressableProps }) {
   return (
     <Pressable
       role={role}
-      disabled={disabled}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
       style={({ pressed }) => [
         styles.touchable,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled
+        disabled && !isBusy && styles.disabled
       ]}
       {...pressableProps}
     />

@@ -63,6 +63,8 @@ export function Toast ({ toast: { id, message, detail, undoAction, hasStylusProm
   const surfaceStyle = {
     opacity,
     transform: [{ translateY: dragOffset }],
+    // The border separates the toast from a tile of its own colour.
+    borderColor: theme.controlOutline,
     backgroundColor: theme.foreground,
     boxShadow: `0 4px 16px ${theme.shadow}`
   }
@@ -91,7 +93,7 @@ export function Toast ({ toast: { id, message, detail, undoAction, hasStylusProm
 }
 
 const styles = StyleSheet.create({
-  toast: { paddingHorizontal: SPACING.lg, paddingVertical: 6 },
+  toast: { paddingHorizontal: SPACING.lg, paddingVertical: 6, borderWidth: 1 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

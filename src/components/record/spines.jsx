@@ -9,8 +9,8 @@ const HEIGHT_RATIO = 0.11
 
 const SPINE_STYLES = Array.from({ length: SPINE_COUNT }, (_, index) => ({
   // The offset grows with each cycle, so that the colour sequence does not visibly repeat.
-  backgroundColor: COLORS[(index * 5 + Math.floor(index / 7)) % COLORS.length].background,
-  height: index % 7 === 3 ? '78%' : '100%'
+  backgroundColor: COLORS[(index * 5 + Math.floor(index / COLORS.length)) % COLORS.length].background,
+  height: index % 9 === 3 || index % 7 === 3 ? '78%' : '100%'
 }))
 
 /** An illustration of record spines on a shelf. */

@@ -7,7 +7,12 @@ import { Icon } from '#src/components/common/icon.jsx'
 import { Panel, PanelCaption, PanelFigure, PanelFigures } from '#src/components/common/panel.jsx'
 import { Caption, Text } from '#src/components/common/text.jsx'
 import { Touchable } from '#src/components/common/touchable.jsx'
-import { ESTIMATE_CAPTION, formatHours, formatNumber } from '#src/domain/display-format.js'
+import {
+  ESTIMATE_CAPTION,
+  formatHours,
+  formatNumber,
+  roundHours
+} from '#src/domain/display-format.js'
 import { useOverlay } from '#src/hooks/use-overlay.js'
 import { selectStylusWear } from '#src/store/care-selectors.js'
 import { selectIsPro } from '#src/store/entitlement.js'
@@ -42,6 +47,8 @@ export function StylusPanel ({ stylus }) {
   const isPro = useSelector(selectIsPro)
   const wear = useSelector((state) => selectStylusWear(state, stylus))
   const hasHoursLeft = wear.remainingHours > 0
+  // Rounded separately, 0.25 and 499.75 would show as 0.3 and 499.8, which exceed 500.
+  const shownRemainingHours = Math.max(0, stylus.ratedHours - roundHours(wear.usedHours))
   return (
     <Panel>
       <StylusSwitch name={stylus.name} isDue={wear.isDue} />
@@ -52,7 +59,7 @@ export function StylusPanel ({ stylus }) {
           label={`used of ${formatNumber(stylus.ratedHours)}`}
         />
         <PanelFigure
-          value={formatHours(wear.remainingHours)}
+          value={formatHours(shownRemainingHours)}
           unit='h'
           label='remaining'
           isDue={wear.isDue}
