@@ -30,8 +30,8 @@ export async function createStorageSnapshot (collection) {
 }
 
 /** Returns `{ storage, dispatch, select }` for a new store, after it has loaded `storage`. */
-export async function loadStore ({ storage, billing = createFakeBilling() }) {
-  const { dispatch, getState } = createStore({ storage, billing })
+export async function loadStore ({ storage, billing = createFakeBilling(), fileService }) {
+  const { dispatch, getState } = createStore({ storage, billing, fileService })
   await dispatch(loadCollection())
   await waitForWrites()
   const select = (selector, ...parameters) => selector(getState(), ...parameters)
@@ -39,9 +39,9 @@ export async function loadStore ({ storage, billing = createFakeBilling() }) {
 }
 
 /** Loads a store whose storage already holds the given entities. */
-export async function launchStore ({ billing, ...collection } = {}) {
+export async function launchStore ({ billing, fileService, ...collection } = {}) {
   const storage = createRecordingStorage(await createStorageSnapshot(collection))
-  return loadStore({ storage, billing })
+  return loadStore({ storage, billing, fileService })
 }
 
 /** Simulates a kill and a launch: a new store loads a copy of the completed writes. */

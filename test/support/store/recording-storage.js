@@ -8,18 +8,21 @@ export const WRITE_METHOD_NAMES = ['setMany', 'removeMany']
  */
 export function createRecordingStorage (initialValues) {
   const { values, ...memoryMethods } = createMemoryStorage(initialValues)
-  let writesResumed = Promise.resolve()
+  const pausedWriteResolvers = []
+  let isPaused = false
 
   const storage = {
     writes: [],
     failingMethodNames: [],
     getSnapshot: () => Object.fromEntries(values),
     getValue: (key) => JSON.parse(values.get(key) ?? 'null'),
-    /** Keeps writes in flight until the returned function is called. */
+    /** Keeps every write in flight until `resumeWrites` is called. */
     pauseWrites () {
-      let resumeWrites
-      writesResumed = new Promise((resolve) => { resumeWrites = resolve })
-      return resumeWrites
+      isPaused = true
+    },
+    resumeWrites () {
+      isPaused = false
+      for (const resolve of pausedWriteResolvers.splice(0)) resolve()
     }
   }
 
@@ -28,7 +31,7 @@ export function createRecordingStorage (initialValues) {
       if (WRITE_METHOD_NAMES.includes(methodName)) {
         const keys = Array.isArray(argument) ? argument : Object.keys(argument)
         storage.writes.push({ methodName, keys })
-        await writesResumed
+        if (isPaused) await new Promise((resolve) => pausedWriteResolvers.push(resolve))
       }
       if (storage.failingMethodNames.includes(methodName)) {
         throw new Error(`Simulated failure of storage.${methodName}`)

@@ -96,17 +96,15 @@ test('reports the number of keys that are not stored yet', async () => {
 })
 
 describe('while a write is in flight', () => {
-  /** Returns the function that completes the write of `action`. */
-  async function startWrite (store, action) {
-    const resumeWrites = store.storage.pauseWrites()
+  async function startPausedWrite (store, action) {
+    store.storage.pauseWrites()
     store.dispatch(action)
     await waitForWrites()
-    return resumeWrites
   }
 
   test('no second write starts', async () => {
     const store = await launchWithRecord()
-    await startWrite(store, logPlay({ recordId: RECORD_ID }))
+    await startPausedWrite(store, logPlay({ recordId: RECORD_ID }))
 
     store.dispatch(editRecord({ recordId: RECORD_ID, fields: { title: 'High Tide' } }))
     await waitForWrites()
@@ -116,10 +114,10 @@ describe('while a write is in flight', () => {
 
   test('a change to the same key is stored afterwards', async () => {
     const store = await launchWithRecord()
-    const resumeWrites = await startWrite(store, logPlay({ recordId: RECORD_ID }))
+    await startPausedWrite(store, logPlay({ recordId: RECORD_ID }))
 
     store.dispatch(logPlay({ recordId: RECORD_ID }))
-    resumeWrites()
+    store.storage.resumeWrites()
 
     const restartedStore = await restartStore(store)
     expect(restartedStore.select(selectPlayCount)).toBe(2)
@@ -128,10 +126,10 @@ describe('while a write is in flight', () => {
   test('an Undo of the deletion being written is stored afterwards', async () => {
     const wantItem = buildWantItem()
     const store = await launchStore({ wantItems: [wantItem] })
-    const resumeWrites = await startWrite(store, deleteWantItemWithUndo(wantItem))
+    await startPausedWrite(store, deleteWantItemWithUndo(wantItem))
 
     undoToast(store)
-    resumeWrites()
+    store.storage.resumeWrites()
     await waitForWrites()
 
     expect(store.storage.getValue(`wantItem:${wantItem.id}`)).toEqual(wantItem)
