@@ -13,9 +13,13 @@ import { buildId, buildRecordDocument, buildStylus } from '#test/support/builder
 const STYLUS_ID = buildId()
 const MS_PER_DAY = 86_400_000
 
-// A time is a day counted from 1 January 2026 and a local hour. The hour is never 1, which the
-// clock changes skip or repeat.
-const dayIndexArbitrary = fc.noBias(fc.nat(1100))
+// A time is a day counted from 1 January 2026 and a local hour. The clocks change on days 87 and
+// 297, when they skip or repeat hour 1.
+const dayIndexArbitrary = fc.noBias(fc.oneof(
+  fc.nat(1100),
+  fc.integer({ min: 80, max: 120 }),
+  fc.integer({ min: 290, max: 330 })
+))
 const hourArbitrary = fc.constantFrom(0, 2, 12, 23)
 const playListsArbitrary = fc.array(fc.array(fc.record({
   stylusId: fc.constantFrom(STYLUS_ID, STYLUS_ID, buildId(), null),

@@ -90,12 +90,14 @@ test('Retry completes a failed deletion', async () => {
 test.each([
   ['setMany', { recordCount: 0, wantItemCount: 1 }],
   ['removeMany', { recordCount: 1, wantItemCount: 1 }]
-])('Got it keeps the stored want item when %s fails', async (methodName, expectedCounts) => {
+])('Got it keeps the want item when %s fails twice', async (methodName, expectedCounts) => {
   const wantItem = buildWantItem()
   const store = await launchStore({ wantItems: [wantItem] })
   store.storage.failingMethodNames = [methodName]
 
   store.dispatch(addRecord({ fields: buildRecordFields(), wantItemId: wantItem.id }))
+  await waitForWrites()
+  await store.dispatch(flushWrites())
 
   const { select } = await restartStore(store)
   expect({ recordCount: select(selectRecordCount), wantItemCount: select(selectWantItemCount) })

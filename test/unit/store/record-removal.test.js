@@ -167,9 +167,9 @@ describe('after a removal', () => {
   })
 
   test.each([
-    [5999, true],
-    [6000, false]
-  ])('an Undo and a new removal, %i ms later isStored is %s', async (elapsedMs, isStored) => {
+    ['keeps the record for', 5999, true],
+    ['deletes the record after', 6000, false]
+  ])('and an Undo, a new removal %s %i ms', async (_, elapsedMs, isStored) => {
     await jest.advanceTimersByTimeAsync(2000)
     undoToast(store)
     store.dispatch(removeRecord(PLAYED_ID))
