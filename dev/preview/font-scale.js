@@ -1,8 +1,8 @@
 import { Dimensions } from 'react-native'
 
-import { CAPPED_FONT_SCALE, FONT_FAMILIES } from '#src/styles/typography.js'
+import { CAPPED_FONT_SCALE, FONT_FAMILIES, TEXT_STYLES } from '#src/styles/typography.js'
 
-const TEXT_SELECTOR = '[dir=auto]:not([dir=auto] *), input, textarea'
+const TEXT_SELECTOR = '[dir=auto]:not([dir=auto] *)'
 const CAPPED_SELECTOR = '[role=tablist], [data-testid=page-header]'
 // Text that sets `allowFontScaling={false}`.
 const UNSCALED_SELECTOR = '[data-testid=record-tile], [data-testid=thumbnail], [role=slider]'
@@ -25,12 +25,22 @@ export function simulateFontScale (fontScale) {
     if (!scaledDimensions.has(dimensions)) {
       scaledDimensions.set(dimensions, { ...dimensions, fontScale })
     }
+    // `zoom` would also scale an input's padding, which a phone does not.
+    for (const input of document.querySelectorAll('input, textarea')) {
+      input.style.zoom = 1
+      input.style.fontSize = `${TEXT_STYLES.body.fontSize * fontScale}px`
+    }
     return scaledDimensions.get(dimensions)
   }
 
   const observer = new window.MutationObserver(() => {
     for (const element of document.querySelectorAll(TEXT_SELECTOR)) {
       if (element.style.zoom === '') element.style.zoom = getElementScale({ element, fontScale })
+    }
+    // `zoom` would also scale an input's padding, which a phone does not.
+    for (const input of document.querySelectorAll('input, textarea')) {
+      input.style.zoom = 1
+      input.style.fontSize = `${TEXT_STYLES.body.fontSize * fontScale}px`
     }
   })
   observer.observe(document.body, { childList: true, subtree: true })

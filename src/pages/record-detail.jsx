@@ -7,7 +7,6 @@ import { StackHeader } from '#src/components/layout/page-header.jsx'
 import { Page, PageContent } from '#src/components/layout/page.jsx'
 import { CleaningStatus } from '#src/components/record/cleaning-status.jsx'
 import { RecordFacts } from '#src/components/record/record-facts.jsx'
-import { RecordHeading } from '#src/components/record/record-heading.jsx'
 import { RecordHistory } from '#src/components/record/record-history.jsx'
 import { RecordSleeve } from '#src/components/record/sleeve-with-disc.jsx'
 import { useRecordActions } from '#src/hooks/use-record-actions.js'
@@ -41,7 +40,6 @@ function RecordDetail ({ navigation, recordDocument }) {
       </StackHeader>
       <PageContent>
         <RecordSleeve record={record} isDue={isDue} rotationCount={rotationCount} />
-        <RecordHeading record={record} />
         <CleaningStatus recordDocument={recordDocument} isDue={isDue} />
         <Columns weights={[4, 3]}>
           <Button label='Log play' iconName='play' variant='primary' onPress={logPlay} />

@@ -7,6 +7,8 @@ const DOT_SIZE = 16
 const DOT_INSET = 8
 const FOOTER_GAP = 6
 const FOOTER_FONT_SIZE = 11
+const TWO_LINE_FOOTER_FONT_SIZE = 13
+const MAX_FOOTER_FONT_SIZE = 15
 const TITLE_FONT_SIZES = [31, 24, 20, 17, 14]
 
 const TITLE_LINE_HEIGHT_RATIO = 1.2
@@ -63,17 +65,18 @@ function fitTitle ({ title, width, height, fontSizes }) {
 /** Returns the measurements of a square tile of `size` points at the system's `fontScale`. */
 export function calculateTileLayout ({ title, size, fontScale }) {
   const tileScale = size / REFERENCE_SIZE
-  // The title grows with the tile. Everything else grows less, and never shrinks.
+  // The title grows with the tile. Everything else grows less.
   const detailScale = Math.max(1, Math.sqrt(tileScale))
   const padding = Math.round(PADDING * Math.min(tileScale, detailScale))
   const dotSize = Math.round(DOT_SIZE * Math.min(tileScale, detailScale))
 
-  const footerFontSize = Math.floor(FOOTER_FONT_SIZE * Math.max(detailScale, fontScale))
+  const preferredFontSize = FOOTER_FONT_SIZE * Math.max(detailScale, fontScale)
+  const footerFontSize = Math.floor(Math.min(preferredFontSize, MAX_FOOTER_FONT_SIZE * tileScale))
   const footer = {
     gap: FOOTER_GAP,
     fontSize: footerFontSize,
     lineHeight: Math.round(footerFontSize * FOOTER_LINE_HEIGHT_RATIO),
-    maxLineCount: fontScale > tileScale * 1.3 ? 2 : 1
+    maxLineCount: footerFontSize > TWO_LINE_FOOTER_FONT_SIZE * tileScale ? 2 : 1
   }
   const footerHeight = footer.maxLineCount * footer.lineHeight + 2 * FOOTER_GAP
 

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
+import { useLayout } from '#src/hooks/use-layout.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { SPACING } from '#src/styles/spacing.js'
 import { Icon } from './icon.jsx'
@@ -25,6 +26,8 @@ export function Button ({
 }) {
   const theme = useTheme()
   const { background, outline, foreground } = VARIANT_ROLES[variant]
+  // At large text sizes the label of a full-width button needs the whole line.
+  const hasRoomForIcon = !useLayout().isLargeText || isSmall
   return (
     <Touchable
       aria-label={label}
@@ -38,7 +41,9 @@ export function Button ({
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator color={theme[foreground]} />}
-      {!isBusy && iconName && <Icon name={iconName} size={16} color={foreground} />}
+      {!isBusy && hasRoomForIcon && iconName && (
+        <Icon name={iconName} size={16} color={foreground} />
+      )}
       <Text variant={isSmall ? 'buttonSmall' : 'button'} color={foreground} style={styles.label}>
         {label}
       </Text>

@@ -8,8 +8,8 @@ import { Touchable } from './touchable.jsx'
 
 /**
  * A list row: `leading`, the text (`title`, `subtitle`, `children`), `value`, `trailing` and an
- * icon. `action` is a separate control beside the row. At large text sizes, `leading` is omitted
- * and `value` and `action` move below the text.
+ * icon. `action` is a separate control beside the row. At large text sizes, `leading` and the icon
+ * are omitted, and `value` and `action` move below the text.
  */
 export function Row ({
   leading,
@@ -42,7 +42,7 @@ export function Row ({
         </View>
         {!isLargeText && valueText}
         {trailing}
-        {iconName && <Icon name={iconName} size={18} />}
+        {!isLargeText && iconName && <Icon name={iconName} size={18} />}
       </Container>
       {action && <View style={isLargeText && styles.stackedAction}>{action}</View>}
     </View>
@@ -61,7 +61,7 @@ export function RadioRow ({ isSelected, ...rowProps }) {
       role='radio'
       aria-checked={isSelected}
       titleVariant={isSelected ? 'bodyStrong' : 'body'}
-      iconName={isSelected ? 'check' : undefined}
+      trailing={isSelected && <Icon name='check' size={18} />}
       {...rowProps}
     />
   )

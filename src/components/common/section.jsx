@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   border: { position: 'absolute', left: 0, right: 0, bottom: 0, borderWidth: 1 },
   header: {
     flexDirection: 'row',
-    alignItems: 'flex-start',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     marginHorizontal: -6
   },

@@ -11,9 +11,11 @@ export function Viewfinder () {
   const theme = useTheme()
   return (
     <View style={styles.viewfinder}>
-      <Svg aria-hidden width={280} height={170}>
-        <Path d={CORNERS_PATH} fill='none' stroke={theme.foreground} strokeWidth={3} />
-      </Svg>
+      <View aria-hidden style={styles.corners}>
+        <Svg width='100%' height='100%' viewBox='0 0 280 170' preserveAspectRatio='none'>
+          <Path d={CORNERS_PATH} fill='none' stroke={theme.foreground} strokeWidth={3} />
+        </Svg>
+      </View>
       <Text style={[styles.hint, { backgroundColor: theme.scrim }]}>Line up the barcode</Text>
     </View>
   )
@@ -27,5 +29,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     pointerEvents: 'none'
   },
-  hint: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, textAlign: 'center' }
+  corners: { flexShrink: 1, width: 280, height: 170 },
+  hint: { flexShrink: 0, padding: SPACING.xs, textAlign: 'center' }
 })

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Caption } from '#src/components/common/text.jsx'
 import { useDragToDismiss } from '#src/hooks/use-drag-to-dismiss.js'
+import { useLayout } from '#src/hooks/use-layout.js'
 import { useOverlay } from '#src/hooks/use-overlay.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { MAX_PAGE_WIDTH, SCREEN_MARGIN, SPACING } from '#src/styles/spacing.js'
@@ -12,10 +13,11 @@ import { OverlayTitle } from './overlay-title.jsx'
 
 const DISMISS_DISTANCE = 80
 
-/** A bottom sheet, opened with `openOverlay`. `children` scroll and `footer` does not. */
+/** A bottom sheet, opened with `openOverlay`. `footer` scrolls only at large text sizes. */
 export function Sheet ({ title, subtitle, footer, children }) {
   const theme = useTheme()
   const insets = useSafeAreaInsets()
+  const { isLargeText } = useLayout()
   const { closeOverlay, openProgress } = useOverlay()
   const { gesture, dragOffset } = useDragToDismiss({
     dismissDistance: DISMISS_DISTANCE,
@@ -32,6 +34,7 @@ export function Sheet ({ title, subtitle, footer, children }) {
     backgroundColor: theme.backgroundElevated,
     boxShadow: `0 -4px 16px ${theme.shadow}`
   }
+  const footerView = footer && <View style={styles.footer}>{footer}</View>
   return (
     <Animated.View
       role='dialog'
@@ -47,8 +50,9 @@ export function Sheet ({ title, subtitle, footer, children }) {
       </GestureDetector>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         {children}
+        {isLargeText && footerView}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {!isLargeText && <View style={styles.content}>{footerView}</View>}
     </Animated.View>
   )
 }
@@ -64,5 +68,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: SPACING.sm },
   handle: { alignSelf: 'center', width: 36, height: 4, marginBottom: SPACING.lg },
   content: { paddingHorizontal: SCREEN_MARGIN },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.md }
+  footer: { paddingTop: SPACING.md }
 })

@@ -9,6 +9,7 @@ import { TextLink } from '#src/components/common/text-link.jsx'
 import { Caption, Text } from '#src/components/common/text.jsx'
 import { useAnnouncement } from '#src/hooks/use-announcement.js'
 import { useDragToDismiss } from '#src/hooks/use-drag-to-dismiss.js'
+import { useLayout } from '#src/hooks/use-layout.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { ROUTES } from '#src/navigation/routes.js'
 import { dismissToast, UNDO_TIMEOUT_MS } from '#src/store/toasts.js'
@@ -19,12 +20,13 @@ const DISMISS_DISTANCE = 24
 const COUNTDOWN_TIMING = { duration: UNDO_TIMEOUT_MS, easing: Easing.linear }
 
 function ToastLine ({ message, actionLabel, onPress }) {
+  const { isLargeText } = useLayout()
   return (
-    <View style={styles.line}>
+    <View style={isLargeText ? styles.stackedLine : styles.line}>
       <Text color='background'>{message}</Text>
       {actionLabel && (
         <>
-          <Text aria-hidden color='background'>{'\u00a0·\u00a0'}</Text>
+          {!isLargeText && <Text aria-hidden color='background'>{'\u00a0·\u00a0'}</Text>}
           <TextLink label={actionLabel} variant='bodyStrong' color='background' onPress={onPress} />
         </>
       )}
@@ -78,7 +80,7 @@ export function Toast ({ toast: { id, message, detail, undoAction, hasStylusProm
         <ToastLine message={message} actionLabel={undoAction && 'Undo'} onPress={undoChange} />
         {detail && (
           <View style={styles.detail}>
-            <Caption color='background' numberOfLines={3}>{detail}</Caption>
+            <Caption color='background' numberOfLines={hasStylusPrompt ? 1 : 4}>{detail}</Caption>
           </View>
         )}
         {hasStylusPrompt && (
@@ -101,6 +103,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: MIN_TARGET_SIZE
   },
+  stackedLine: { paddingBottom: SPACING.sm },
   detail: { marginTop: -SPACING.sm, paddingBottom: 10, pointerEvents: 'none' },
   prompt: { borderTopWidth: 1 },
   countdown: {

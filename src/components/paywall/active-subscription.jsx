@@ -11,6 +11,7 @@ import { PageContent } from '#src/components/layout/page.jsx'
 import { PRODUCT_IDS } from '#src/config.js'
 import { BILLING_NOTICES, PLAN_NAMES, STORE_NAME } from '#src/content/subscription-text.js'
 import { formatDate } from '#src/domain/display-format.js'
+import { useLayout } from '#src/hooks/use-layout.js'
 import { useServices } from '#src/hooks/use-services.js'
 import { selectEntitlement } from '#src/store/entitlement.js'
 import { ProBenefits } from './pro-benefits.jsx'
@@ -19,6 +20,7 @@ import { LegalLinks } from './purchase-action.jsx'
 /** The paywall as a subscriber sees it: Manage, and never a second purchase. */
 export function ActiveSubscription () {
   const { billing } = useServices()
+  const { isLargeText } = useLayout()
   const { productId, expiresAt, checkedAt } = useSelector(selectEntitlement)
   const [hasManagementFailed, setHasManagementFailed] = useState(false)
   const period = productId === PRODUCT_IDS.yearly ? 'year' : 'month'
@@ -50,7 +52,12 @@ export function ActiveSubscription () {
       </PageContent>
       <BottomBar>
         {hasManagementFailed && <Notice {...BILLING_NOTICES.unreachable} />}
-        <Button label='Manage subscription' iconName='arrow-up-right' onPress={openManagement} />
+        <Button
+          label={isLargeText ? 'Manage' : 'Manage subscription'}
+          aria-label='Manage subscription'
+          iconName='arrow-up-right'
+          onPress={openManagement}
+        />
       </BottomBar>
     </>
   )

@@ -18,7 +18,9 @@ import { LegalLinks, PurchaseAction } from './purchase-action.jsx'
 /** The paywall as the free tier sees it. */
 export function PlanOffer ({ headline, introduction }) {
   const dispatch = useDispatch()
-  const { isLargeText } = useLayout()
+  const { isLargeText, isShortScreen } = useLayout()
+  // A fixed purchase button must not hide the plans.
+  const hasFixedActions = !isLargeText && !isShortScreen
   const { status: plansStatus, plans, reloadPlans } = usePlans()
   const [chosenPlan, setChosenPlan] = useState(null)
   // 'idle', 'purchasing', 'restoring', or the result of the last request.
@@ -76,9 +78,9 @@ export function PlanOffer ({ headline, introduction }) {
             onSelect={setChosenPlan}
           />
         )}
-        {isLargeText && actions}
+        {!hasFixedActions && actions}
       </PageContent>
-      {!isLargeText && <BottomBar>{actions}</BottomBar>}
+      {hasFixedActions && <BottomBar>{actions}</BottomBar>}
     </>
   )
 }

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native'
 import { Icon } from '#src/components/common/icon.jsx'
 import { Text } from '#src/components/common/text.jsx'
 import { Spines } from '#src/components/record/spines.jsx'
+import { useLayout } from '#src/hooks/use-layout.js'
 import { SPACING } from '#src/styles/spacing.js'
 
 const BENEFITS = ['Unlimited records and wants', 'The care schedule', 'Collection statistics']
 
 export function ProBenefits ({ headline, introduction }) {
+  const { isLargeText } = useLayout()
   return (
     <>
       <Spines />
@@ -16,7 +18,7 @@ export function ProBenefits ({ headline, introduction }) {
       <View style={styles.benefits}>
         {BENEFITS.map((benefit) => (
           <View key={benefit} style={styles.benefit}>
-            <Icon name='check' size={18} />
+            {!isLargeText && <Icon name='check' size={18} />}
             <Text>{benefit}</Text>
           </View>
         ))}

@@ -23,6 +23,10 @@ function GradeSection ({ title, grade }) {
 /** A record's grades, its non-empty fields and its notes. */
 export const RecordFacts = memo(function RecordFacts ({ record }) {
   const facts = [
+    // The tile may truncate these two.
+    { label: 'Title', value: record.title },
+    { label: 'Artist', value: record.artist },
+    { label: 'Year', value: record.year },
     { label: 'Label', value: record.label },
     { label: 'Catalogue no.', value: record.catalogNumber },
     { label: 'Matrix', value: record.matrix },

@@ -15,7 +15,6 @@ import { Disc } from './disc.jsx'
 import { RecordTile } from './record-tile.jsx'
 
 const MAX_SLEEVE_SIZE = 320
-const BLANK_SLEEVE_SIZE = 200
 // Both are fractions of the sleeve's size.
 const DISC_SIZE_RATIO = 0.95
 const DISC_EXPOSED_RATIO = 0.54
@@ -46,8 +45,8 @@ function SleeveWithDisc ({ size, colors, rotationCount = 0, children }) {
   }))
 
   return (
-    <View aria-hidden style={[styles.sleeve, { width: size, height: size }]}>
-      <Animated.View style={[styles.disc, discStyle]}>
+    <View style={[styles.sleeve, { width: size, height: size }]}>
+      <Animated.View aria-hidden style={[styles.disc, discStyle]}>
         <Disc size={Math.round(size * DISC_SIZE_RATIO)} colors={colors} />
       </Animated.View>
       {children}
@@ -59,7 +58,9 @@ export function RecordSleeve ({ record, isDue, rotationCount }) {
   const size = useSleeveSize(MAX_SLEEVE_SIZE)
   return (
     <SleeveWithDisc size={size} colors={getTileColors(record.title)} rotationCount={rotationCount}>
-      <RecordTile record={record} size={size} isDue={isDue} />
+      <View accessible role='heading' aria-label={record.title}>
+        <RecordTile record={record} size={size} isDue={isDue} />
+      </View>
     </SleeveWithDisc>
   )
 }
@@ -67,11 +68,12 @@ export function RecordSleeve ({ record, isDue, rotationCount }) {
 /** A die-cut sleeve, as the illustration of an empty state. `children` show through its hole. */
 export function BlankSleeve ({ colors, children }) {
   const theme = useTheme()
-  const size = useSleeveSize(BLANK_SLEEVE_SIZE)
+  const size = useSleeveSize(useLayout().isShortScreen ? 128 : 200)
+  const holeStyle = { width: size / 3, borderRadius: size / 6, backgroundColor: theme.background }
   return (
     <SleeveWithDisc size={size} colors={colors}>
       <View style={[styles.blankSleeve, { backgroundColor: colors.background }]}>
-        <View style={[styles.hole, { backgroundColor: theme.background }]}>{children}</View>
+        <View style={[styles.hole, holeStyle]}>{children}</View>
       </View>
     </SleeveWithDisc>
   )
@@ -81,5 +83,5 @@ const styles = StyleSheet.create({
   sleeve: { justifyContent: 'center' },
   disc: { position: 'absolute', right: 0 },
   blankSleeve: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  hole: { alignItems: 'center', justifyContent: 'center', width: 66, height: 66, borderRadius: 33 }
+  hole: { alignItems: 'center', justifyContent: 'center', aspectRatio: 1 }
 })

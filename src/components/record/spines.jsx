@@ -1,11 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
+import { useLayout } from '#src/hooks/use-layout.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { TILE_COLORS } from '#src/styles/tile-colors.js'
 
 const COLORS = Object.values(TILE_COLORS)
 const SPINE_COUNT = 26
-const HEIGHT_RATIO = 0.11
 
 const SPINE_STYLES = Array.from({ length: SPINE_COUNT }, (_, index) => ({
   // The offset grows with each cycle, so that the colour sequence does not visibly repeat.
@@ -16,7 +16,7 @@ const SPINE_STYLES = Array.from({ length: SPINE_COUNT }, (_, index) => ({
 /** An illustration of record spines on a shelf. */
 export function Spines () {
   const theme = useTheme()
-  const height = useWindowDimensions().height * HEIGHT_RATIO
+  const height = useLayout().isShortScreen ? 48 : 92
   return (
     <View aria-hidden style={[styles.shelf, { height, borderColor: theme.foreground }]}>
       {SPINE_STYLES.map((spineStyle, index) => (

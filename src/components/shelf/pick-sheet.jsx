@@ -6,7 +6,6 @@ import { Button } from '#src/components/common/button.jsx'
 import { Caption, Text } from '#src/components/common/text.jsx'
 import { Columns } from '#src/components/layout/columns.jsx'
 import { Sheet } from '#src/components/overlay/sheet.jsx'
-import { RecordHeading } from '#src/components/record/record-heading.jsx'
 import { RecordSleeve } from '#src/components/record/sleeve-with-disc.jsx'
 import { formatDate, joinDetails } from '#src/domain/display-format.js'
 import { summarizeRecordDocument } from '#src/domain/record-summary.js'
@@ -26,7 +25,7 @@ function Suggestion ({ record }) {
     <View style={styles.suggestion}>
       <RecordSleeve record={record} isDue={isDue} />
       <View aria-live='polite' style={styles.details}>
-        <RecordHeading record={record} />
+        <Text><Text variant='bodyStrong'>{record.title}</Text> · {record.artist}</Text>
         <Caption>{joinDetails([lastPlayText, record.location, isDue && 'Cleaning due'])}</Caption>
       </View>
     </View>
