@@ -1,6 +1,6 @@
 import dayjs from 'dayjs'
 
-import { getCalendarDate } from '#src/domain/calendar.js'
+import { getCalendarDate, MS_PER_DAY } from '#src/domain/calendar.js'
 import {
   createCleaning,
   createPlay,
@@ -17,7 +17,6 @@ import { createRandom } from './random.js'
 
 const PLAYS_PER_RECORD = 10
 const HISTORY_DAYS = 500
-const MS_PER_DAY = 86_400_000
 const GRADES = ['M', 'NM', 'NM', 'NM', 'VG+', 'VG+', 'VG+', 'VG', 'VG', 'G+', null]
 const LOCATIONS = ['Living room', 'Living room', 'Hall', 'Box 1', 'Box 2', null]
 const FORMATS = ['LP', 'LP', 'LP', '2×LP', '12"', '10"', '7"']

@@ -1,5 +1,7 @@
 import dayjs from 'dayjs'
 
+export const MS_PER_DAY = 86_400_000
+
 /** Returns the local calendar date of `time` as `YYYY-MM-DD`. */
 export function getCalendarDate (time) {
   return dayjs(time).format('YYYY-MM-DD')

@@ -1,9 +1,8 @@
 // A record must match one selected value of every filter that has any.
 
-import { weakMapMemoize } from '@reduxjs/toolkit'
-
 import { getTimestampDaysAgo } from './calendar.js'
 import { MEDIA_GRADES } from './grades.js'
+import { memoizeByValue } from './memoize.js'
 import { parseFormat } from './record-format.js'
 import { compareValues, normalizeText } from './text.js'
 
@@ -19,7 +18,7 @@ const PLAY_STATUSES = ['neverPlayed', 'notPlayedInYear']
 const FORMAT_GROUPS = ['LP', '12"', '10"', '7"', 'Other']
 
 /** Formats are free text, so "LP, Album, RE" and "2×LP" are both filtered as "LP". */
-const getFormatGroup = weakMapMemoize((format) => {
+const getFormatGroup = memoizeByValue((format) => {
   if (format === null) return null
   return parseFormat(format).find(({ discType }) => discType !== null)?.discType ?? 'Other'
 })

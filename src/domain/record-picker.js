@@ -1,4 +1,5 @@
-const MS_PER_DAY = 86_400_000
+import { MS_PER_DAY } from './calendar.js'
+
 const MIN_NEVER_PLAYED_DAYS = 365
 
 /**

@@ -1,36 +1,37 @@
-import { weakMapMemoize } from '@reduxjs/toolkit'
-
+import { memoizeByReference } from './memoize.js'
 import { normalizeText, removePunctuation } from './text.js'
 
-const MAX_BARCODE_LENGTH = 14
+const EAN_13_LENGTH = 13
+// Not punctuation and not typeable, so a word never matches across two codes.
+const CODE_SEPARATOR = '\0'
 
-const createSearchEntry = weakMapMemoize((record) => {
+/** Returns the record's fields, then a last line with its codes without punctuation. */
+export const getSearchText = memoizeByReference((record) => {
   const { title, artist, label, location, catalogNumber, matrix } = record
   // Zero padding lets a UPC-A match its EAN-13 form.
-  const barcode = record.barcode?.padStart(MAX_BARCODE_LENGTH, '0')
-  const codes = [catalogNumber, matrix, barcode].filter(Boolean)
-  const compactCodes = normalizeText(codes.map(removePunctuation).join('\n'))
-  const text = normalizeText([title, artist, label, location, catalogNumber, matrix].join('\n'))
-  return { record, compactCodes, text: `${text}\n${compactCodes}` }
+  const barcode = record.barcode?.padStart(EAN_13_LENGTH, '0')
+  const codes = normalizeText([catalogNumber, matrix, barcode].join(CODE_SEPARATOR))
+  const names = normalizeText([title, artist, label, location].join('\n'))
+  return [names, codes, removePunctuation(codes)].join('\n')
 })
 
-/** Normalises the searchable fields of `records` once, for `searchRecords`. */
+/** Pairs `records` with their normalised text, for `searchRecords`. */
 export function createSearchIndex (records) {
-  return records.map((record) => createSearchEntry(record))
+  return records.map((record) => ({ record, text: getSearchText(record) }))
 }
 
 function filterByWord (entries, word) {
   const compactWord = removePunctuation(word)
   if (compactWord === word || compactWord === '') {
-    return entries.filter((entry) => entry.text.includes(word))
+    return entries.filter(({ text }) => text.includes(word))
   }
-  return entries.filter((entry) =>
-    entry.text.includes(word) || entry.compactCodes.includes(compactWord)
+  return entries.filter(({ text }) =>
+    text.includes(word) || text.includes(compactWord, text.lastIndexOf('\n'))
   )
 }
 
 /** Returns the records in which every word of `query` occurs, in the order of `searchIndex`. */
 export function searchRecords ({ searchIndex, query }) {
   const words = normalizeText(query).trim().split(/\s+/)
-  return words.reduce(filterByWord, searchIndex).map((entry) => entry.record)
+  return words.reduce(filterByWord, searchIndex).map(({ record }) => record)
 }

@@ -1,13 +1,12 @@
-import { weakMapMemoize } from '@reduxjs/toolkit'
-
+import { memoizeByReference } from './memoize.js'
 import { normalizeText } from './text.js'
 
 export const INDEX_LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ#']
 
-// Sort keys are strings. SEPARATOR precedes every character, and LAST follows digits and a-z.
+// Sort keys compare as strings. SEPARATOR precedes every character, and LAST follows 0-9 and a-z.
 const SEPARATOR = '\0'
 const LAST = '~'
-const IGNORED_PREFIX_PATTERN = /^["'([.¡¿]*(?:the\s+)?/
+const IGNORED_PREFIX_PATTERN = /^["'([.¡¿]*(?:the\s+["'([.¡¿]*)?/
 
 /** Names that do not start with a-z sort last, under the "#" of the A-Z index. */
 function getNameKey (name) {
@@ -15,33 +14,44 @@ function getNameKey (name) {
   return key[0] >= 'a' && key[0] <= 'z' ? key : LAST + key
 }
 
-function getLatestFirstKey (timestamp) {
-  return timestamp === null ? LAST : String(Number.MAX_SAFE_INTEGER - Date.parse(timestamp))
-}
-
-/** Ends in the record's id, so that it is unique and breaks the ties of every sort. */
-const getArtistKey = weakMapMemoize(({ artist, year, title, id }) =>
-  [getNameKey(artist), year ?? LAST, getNameKey(title), id].join(SEPARATOR)
+const getYearKey = (record) => record.year ?? LAST
+const getTitleKey = memoizeByReference((record) => getNameKey(record.title))
+const getArtistKey = memoizeByReference((record) =>
+  [getNameKey(record.artist), getYearKey(record), getTitleKey(record)].join(SEPARATOR)
 )
 
-const PRIMARY_KEY_GETTERS = {
-  artist: () => '',
-  title: (record) => getNameKey(record.title),
-  year: (record) => record.year ?? LAST,
-  recentlyAdded: (record) => getLatestFirstKey(record.createdAt),
-  recentlyPlayed: (record, getLastPlayedAt) => getLatestFirstKey(getLastPlayedAt(record))
+/** A stable sort that orders only the distinct keys, natively: Hermes interprets a comparator. */
+function sortByKey ({ records, getKey, isDescending = false }) {
+  const recordsByKey = new Map()
+  records.forEach((record) => {
+    const key = getKey(record)
+    const group = recordsByKey.get(key)
+    if (group === undefined) recordsByKey.set(key, [record])
+    else group.push(record)
+  })
+  const keys = [...recordsByKey.keys()].sort()
+  if (isDescending) keys.reverse()
+  return keys.flatMap((key) => recordsByKey.get(key))
 }
 
-/** `getLastPlayedAt(record)` is called only for the 'recentlyPlayed' sort. */
-export function sortRecords ({ records, sortName, getLastPlayedAt }) {
-  const getPrimaryKey = PRIMARY_KEY_GETTERS[sortName]
-  const recordsByKey = new Map()
-  for (const record of records) {
-    const key = getPrimaryKey(record, getLastPlayedAt) + SEPARATOR + getArtistKey(record)
-    recordsByKey.set(key, record)
+/** Sorts by artist, then year, then title. */
+export function sortRecordsByArtist (records) {
+  return sortByKey({ records, getKey: getArtistKey })
+}
+
+/**
+ * Applies `sortName` to the output of `sortRecordsByArtist`, whose order breaks the ties.
+ * `getLastPlayedAt(record)` is called only for 'recentlyPlayed'.
+ */
+export function sortRecords ({ recordsByArtist: records, sortName, getLastPlayedAt }) {
+  if (sortName === 'artist') return records
+  const sortOptions = {
+    title: { getKey: getTitleKey },
+    year: { getKey: getYearKey },
+    recentlyAdded: { getKey: (record) => record.createdAt, isDescending: true },
+    recentlyPlayed: { getKey: (record) => getLastPlayedAt(record) ?? '', isDescending: true }
   }
-  // Without a comparator, `sort` compares in native code. Hermes would interpret a comparator.
-  return [...recordsByKey.keys()].sort().map((key) => recordsByKey.get(key))
+  return sortByKey({ records, ...sortOptions[sortName] })
 }
 
 /**

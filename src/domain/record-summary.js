@@ -1,4 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit'
+import { memoizeByReference } from './memoize.js'
 
 function getLaterTimestamp (first, second) {
   return first === null || second > first ? second : first
@@ -8,7 +8,7 @@ function getLaterTimestamp (first, second) {
  * Returns the figures derived from one record document. Documents are immutable, so the result is
  * memoised by reference and a change to one record recalculates only that record.
  */
-export const summarizeRecordDocument = weakMapMemoize(({ plays, cleanings }) => {
+export const summarizeRecordDocument = memoizeByReference(({ plays, cleanings }) => {
   let lastCleanedAt = null
   for (const { cleanedAt } of cleanings) {
     lastCleanedAt = getLaterTimestamp(lastCleanedAt, cleanedAt)

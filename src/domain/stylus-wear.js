@@ -1,6 +1,6 @@
 import dayjs from 'dayjs'
 
-import { getCalendarDate, getTimestampDaysAgo } from './calendar.js'
+import { getCalendarDate, getTimestampDaysAgo, MS_PER_DAY } from './calendar.js'
 import { getPlaysSince, summarizeRecordDocument } from './record-summary.js'
 
 const STYLUS_DUE_PERCENT = 10
@@ -31,7 +31,9 @@ export function calculatePlayRate ({ stylus, recordDocuments, now }) {
   const recentMinutes = getPlaysSince({ recordDocuments, timestamp })
     .filter((play) => play.stylusId === stylus.id)
     .reduce((total, play) => total + play.minutes, 0)
-  const daysSinceInstall = dayjs(now).startOf('day').diff(stylus.installedAt, 'day')
+  // Date-only strings parse as UTC, where every day has the same length.
+  const daysSinceInstall =
+    (Date.parse(getCalendarDate(now)) - Date.parse(stylus.installedAt)) / MS_PER_DAY
   const dayCount = Math.min(Math.max(daysSinceInstall, 1), PLAY_RATE_WINDOW_DAYS)
   return recentMinutes / 60 / dayCount
 }

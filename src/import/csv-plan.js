@@ -1,9 +1,9 @@
 import { joinDetails } from '#src/domain/display-format.js'
+import { memoizeByValue } from '#src/domain/memoize.js'
 import { parseFormat } from '#src/domain/record-format.js'
 import { getRemainingCapacity } from '#src/domain/tier-limits.js'
 
 import { findDuplicateRows } from './duplicate-rows.js'
-import { memoizeByValue } from './memoize.js'
 import { createRecordConverter } from './record-converter.js'
 import { createExcerpt } from './row-text.js'
 import { createWantItemConverter } from './want-item-converter.js'

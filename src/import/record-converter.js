@@ -1,9 +1,9 @@
 import { z } from 'zod'
 
 import { NAME_MAX_LENGTH } from '#src/domain/field-schemas.js'
+import { memoizeByValue } from '#src/domain/memoize.js'
 import { createRecordFieldsSchema, NOTES_MAX_LENGTH } from '#src/domain/record-schema.js'
 
-import { memoizeByValue } from './memoize.js'
 import { estimatePlayMinutes } from './play-minutes.js'
 import { createRowReader } from './row-reader.js'
 import { describeCell, describeTruncation, formatNoteLine, truncateText } from './row-text.js'

@@ -3,10 +3,10 @@ import dayjs from 'dayjs'
 
 import { getCalendarDate } from '#src/domain/calendar.js'
 import { NAME_MAX_LENGTH, timestampSchema } from '#src/domain/field-schemas.js'
+import { memoizeByValue } from '#src/domain/memoize.js'
 
 import { getCellParser } from './cell-parsers.js'
 import { APPEND_FIELD, FIELD_LABELS, REQUIRED_FIELDS } from './column-fields.js'
-import { memoizeByValue } from './memoize.js'
 import { truncateText } from './row-text.js'
 
 /** Accepts times up to the end of the day after `today`, for a file from another time zone. */

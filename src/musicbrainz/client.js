@@ -14,6 +14,12 @@ const PAGE_SIZE = 100
 
 export class OfflineError extends Error {}
 
+function rejectOnAbort (signal) {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('MusicBrainz request aborted')))
+  })
+}
+
 /**
  * Returns the app's one MusicBrainz client. All its requests, retries included, share the limit of
  * one a second. Each method rejects when its `signal` aborts or after DEADLINE_MS.
@@ -35,19 +41,25 @@ export function createMusicBrainzClient ({
     retryCondition: (error) => error.response?.status === 503
   })
 
+  async function sendRequest ({ path, params, signal }) {
+    if (await networkStatus.isOffline()) throw new OfflineError('networkStatus is offline')
+    const response = await api.get(path, { params: { ...params, fmt: 'json' }, signal })
+    return response.data
+  }
+
   async function fetchJson ({ path, params, signal }) {
+    if (signal.aborted) throw new Error('signal is already aborted')
     const controller = new AbortController()
     const abortRequest = () => controller.abort()
     // On iOS, axios's `timeout` is an idle timeout, so the deadline is a timer.
     const deadlineTimer = setTimeout(abortRequest, DEADLINE_MS)
     signal.addEventListener('abort', abortRequest)
     try {
-      if (await networkStatus.isOffline()) throw new OfflineError('networkStatus is offline')
-      const response = await api.get(path, {
-        params: { ...params, fmt: 'json' },
-        signal: controller.signal
-      })
-      return response.data
+      // Neither the network check nor the throttle's queue observes the signal.
+      return await Promise.race([
+        sendRequest({ path, params, signal: controller.signal }),
+        rejectOnAbort(controller.signal)
+      ])
     } finally {
       clearTimeout(deadlineTimer)
       signal.removeEventListener('abort', abortRequest)
@@ -57,7 +69,7 @@ export function createMusicBrainzClient ({
   /** Resolves to `{ releases, totalCount }`, starting at the result with index `offset`. */
   async function searchReleases ({ criteria, offset = 0, signal }) {
     const params = { query: buildSearchQuery(criteria), limit: PAGE_SIZE, offset }
-    return mapSearchResponse(await fetchJson({ path: '/release/', params, signal }))
+    return mapSearchResponse(await fetchJson({ path: '/release/', params, signal }), criteria)
   }
 
   /** Resolves to the playing time of the release's vinyl in minutes, or null when it is unknown. */

@@ -2,30 +2,38 @@
 
 import { barcodeSchema } from '#src/domain/barcode.js'
 import { MAX_MINUTES_PER_PLAY } from '#src/domain/field-schemas.js'
-import { parseFormat } from '#src/domain/record-format.js'
+import { normalizeText, removePunctuation } from '#src/domain/text.js'
 
 const MS_PER_MINUTE = 60_000
 const PLACEHOLDERS = ['[no label]', '[none]']
 const REGION_NAMES = { XE: 'Europe', XW: 'Worldwide' }
+const VINYL_FORMAT_PATTERN = /\b(?:vinyl|flexi-disc|shellac|acetate)\b/i
 const LP_SIZED_FORMATS = ['Vinyl', '12" Vinyl']
 
 function isVinylMedium ({ format }) {
-  return parseFormat(format ?? null).some(({ isVinyl }) => isVinyl)
+  return VINYL_FORMAT_PATTERN.test(format ?? '')
 }
 
 function isKnownValue (value) {
   return Boolean(value) && !PLACEHOLDERS.includes(value.toLowerCase())
 }
 
+function getCatalogKey (catalogNumber) {
+  return removePunctuation(normalizeText(catalogNumber ?? ''))
+}
+
 /** Takes both values from one entry, so that the catalogue number belongs to the label. */
-function mapLabelInfo (labelInfo) {
+function mapLabelInfo (labelInfo, criteria) {
   const entries = labelInfo.map((entry) => ({
     label: isKnownValue(entry.label?.name) ? entry.label.name : null,
     catalogNumber: isKnownValue(entry['catalog-number']) ? entry['catalog-number'] : null
   }))
+  const searchedEntry = entries.find(({ catalogNumber }) =>
+    catalogNumber && getCatalogKey(catalogNumber) === getCatalogKey(criteria.catalogNumber)
+  )
   const completeEntry = entries.find(({ label, catalogNumber }) => label && catalogNumber)
   const partialEntry = entries.find(({ label, catalogNumber }) => label || catalogNumber)
-  return completeEntry ?? partialEntry ?? { label: null, catalogNumber: null }
+  return searchedEntry ?? completeEntry ?? partialEntry ?? { label: null, catalogNumber: null }
 }
 
 /** Returns text such as `2×12" Vinyl + CD`, or null when `formats` is empty. */
@@ -37,7 +45,7 @@ function joinFormats (formats) {
   return parts.join(' + ') || null
 }
 
-function mapRelease (release) {
+function mapRelease (release, criteria) {
   const media = release.media ?? []
   const formats = media.map(({ format }) => format).filter(Boolean)
   const isAlbum = release['release-group']?.['primary-type'] === 'Album'
@@ -56,7 +64,7 @@ function mapRelease (release) {
       title: release.title ?? '',
       artist: credits.flatMap(({ name, joinphrase }) => [name, joinphrase]).join(''),
       year: Number(release.date?.slice(0, 4)) || null,
-      ...mapLabelInfo(release['label-info'] ?? []),
+      ...mapLabelInfo(release['label-info'] ?? [], criteria),
       barcode: barcodeSchema.safeParse(release.barcode).data ?? null,
       format: joinFormats(shelfFormats),
       musicbrainzReleaseId: release.id
@@ -65,11 +73,12 @@ function mapRelease (release) {
 }
 
 /** Returns `{ releases, totalCount }`. Throws when `body` is not a release search response. */
-export function mapSearchResponse (body) {
+export function mapSearchResponse (body, criteria = {}) {
   if (!Array.isArray(body?.releases)) {
     throw new TypeError('MusicBrainz search response has no "releases" array')
   }
-  return { releases: body.releases.map(mapRelease), totalCount: body.count ?? body.releases.length }
+  const releases = body.releases.map((release) => mapRelease(release, criteria))
+  return { releases, totalCount: body.count ?? releases.length }
 }
 
 /** Returns the total minutes of a release's vinyl tracks, or null when any length is unknown. */

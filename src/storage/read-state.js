@@ -19,6 +19,17 @@ function parseEntryInto ({ slices, key, json }) {
   if (singleKeySlice !== undefined) slices[key] = singleKeySlice.parseValue(JSON.parse(json))
 }
 
+/** One unreadable row rejects its whole batch, so a rejected batch is read again key by key. */
+async function readBatch ({ storage, keys }) {
+  try {
+    return await storage.getMany(keys)
+  } catch (error) {
+    const results = await Promise.all(keys.map((key) => storage.getMany([key]).catch(() => null)))
+    if (results.every((result) => result === null)) throw error
+    return Object.assign({}, ...results)
+  }
+}
+
 /**
  * Returns `{ slices, unreadableCount, hasSchemaVersion }`. An unreadable value is counted and left
  * in `storage`. Rejects when a read fails or a newer release wrote the data.
@@ -36,7 +47,7 @@ export async function readState (storage) {
   let unreadableCount = 0
   for (let startIndex = 0; startIndex < keys.length; startIndex += MAX_BATCH_SIZE) {
     const batchKeys = keys.slice(startIndex, startIndex + MAX_BATCH_SIZE)
-    const jsonByKey = await storage.getMany(batchKeys)
+    const jsonByKey = await readBatch({ storage, keys: batchKeys })
     for (const key of batchKeys) {
       try {
         parseEntryInto({ slices, key, json: jsonByKey[key] })

@@ -1,5 +1,7 @@
 import { MAX_BATCH_SIZE } from './storage-layout.js'
 
+const isDelete = ([, value]) => value === null
+
 /**
  * Returns a serial queue of writes to `storage`. A failed write stays queued until the next
  * `enqueue` or `flush`. `onStatusChange({ pendingWriteCount, hasWriteFailed })` reports progress.
@@ -13,32 +15,29 @@ export function createWriteQueue ({ storage, onStatusChange }) {
     onStatusChange({ pendingWriteCount: pendingValues.size, hasWriteFailed })
   }
 
-  function getBatch (matchesValue) {
+  /** Returns the oldest pending entries, which are either all sets or all deletes. */
+  function getNextBatch () {
     const batch = []
     for (const entry of pendingValues) {
-      if (matchesValue(entry[1])) batch.push(entry)
-      if (batch.length === MAX_BATCH_SIZE) break
+      const changesKind = batch.length > 0 && isDelete(entry) !== isDelete(batch[0])
+      if (changesKind || batch.length === MAX_BATCH_SIZE) break
+      batch.push(entry)
     }
     return batch
   }
 
-  // Sets precede deletes, so a want item is deleted only after its record is stored.
-  async function writeNextBatch () {
-    const setBatch = getBatch((value) => value !== null)
-    if (setBatch.length > 0) {
-      const jsonEntries = setBatch.map(([key, value]) => [key, JSON.stringify(value)])
-      await storage.setMany(Object.fromEntries(jsonEntries))
-      return setBatch
-    }
-    const deleteBatch = getBatch((value) => value === null)
-    await storage.removeMany(deleteBatch.map(([key]) => key))
-    return deleteBatch
+  async function writeBatch (batch) {
+    if (isDelete(batch[0])) return storage.removeMany(batch.map(([key]) => key))
+    const jsonEntries = batch.map(([key, value]) => [key, JSON.stringify(value)])
+    return storage.setMany(Object.fromEntries(jsonEntries))
   }
 
   async function writeAllBatches () {
     try {
       while (pendingValues.size > 0) {
-        for (const [key, value] of await writeNextBatch()) {
+        const batch = getNextBatch()
+        await writeBatch(batch)
+        for (const [key, value] of batch) {
           // A key that changed again during the write stays queued.
           if (pendingValues.get(key) === value) pendingValues.delete(key)
         }
@@ -61,7 +60,11 @@ export function createWriteQueue ({ storage, onStatusChange }) {
   /** Queues `[key, value]` pairs and starts writing. A null value deletes its key. */
   function enqueue (changes) {
     if (changes.length === 0) return
-    for (const [key, value] of changes) pendingValues.set(key, value)
+    for (const [key, value] of changes) {
+      // A delete goes to the end, so a want item is deleted only after its record is stored.
+      if (value === null) pendingValues.delete(key)
+      pendingValues.set(key, value)
+    }
     reportStatus()
     flush()
   }

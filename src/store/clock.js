@@ -1,6 +1,6 @@
 // The reference time of date-dependent selectors, which are memoised until it changes.
 
-import { createSelector, createSlice } from '@reduxjs/toolkit'
+import { createSlice, lruMemoize } from '@reduxjs/toolkit'
 
 export const clockSlice = createSlice({
   name: 'clock',
@@ -15,4 +15,6 @@ export const clockSlice = createSlice({
 
 export const { refreshClock } = clockSlice.actions
 
-export const selectNow = createSelector([(state) => state.clock], (epochMs) => new Date(epochMs))
+const createDate = lruMemoize((epochMs) => new Date(epochMs))
+
+export const selectNow = (state) => createDate(state.clock)

@@ -1,4 +1,4 @@
-import { formatHours } from '#src/domain/display-format.js'
+import { formatDuration } from '#src/domain/display-format.js'
 import { summarizeRecordDocument } from '#src/domain/record-summary.js'
 import { deleteRecordDocuments, selectRecordDocument, updateRecord } from './record-documents.js'
 import { selectStyluses } from './styluses.js'
@@ -8,7 +8,7 @@ function describeStylusHoursChange ({ recordDocument, styluses }) {
   const { minutesByStylusId } = summarizeRecordDocument(recordDocument)
   const minutes = styluses.reduce((total, { id }) => total + (minutesByStylusId[id] ?? 0), 0)
   if (minutes === 0) return undefined
-  return `Estimated stylus hours down ${formatHours(minutes / 60)} h`
+  return `Estimated stylus hours down ${formatDuration(minutes)}`
 }
 
 const deleteRecords = (recordIds) => (dispatch) => {

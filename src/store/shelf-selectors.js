@@ -7,7 +7,7 @@ import { shallowEqual } from 'react-redux'
 import { filterRecords, getFilterOptions } from '#src/domain/record-filters.js'
 import { pickRecord } from '#src/domain/record-picker.js'
 import { createSearchIndex, searchRecords } from '#src/domain/record-search.js'
-import { sortRecords } from '#src/domain/record-sort.js'
+import { sortRecords, sortRecordsByArtist } from '#src/domain/record-sort.js'
 import { summarizeRecordDocument } from '#src/domain/record-summary.js'
 import { selectNow } from './clock.js'
 import { selectRecordDocuments } from './record-documents.js'
@@ -35,9 +35,12 @@ function selectFilterPlayInput (state) {
   return selectShelfFilters(state).playStatus.length > 0 ? selectLastPlayedAtGetter(state) : null
 }
 
+const selectRecordsByArtist = createSelector([selectRecords], sortRecordsByArtist)
+
 const selectSortedRecords = createSelector(
-  [selectRecords, selectShelfSort, selectSortPlayInput],
-  (records, sortName, getLastPlayedAt) => sortRecords({ records, sortName, getLastPlayedAt })
+  [selectRecordsByArtist, selectShelfSort, selectSortPlayInput],
+  (recordsByArtist, sortName, getLastPlayedAt) =>
+    sortRecords({ recordsByArtist, sortName, getLastPlayedAt })
 )
 
 const selectFilteredRecords = createSelector(

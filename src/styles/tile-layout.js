@@ -22,7 +22,7 @@ const EMOJI_WIDTH_EM = 1.4
 const MONOSPACE_PATTERN = /[ -\u017f\u2010-\u2026]/
 const FULL_WIDTH_PATTERN = /[\u2e80-\ud7ff\uf900-\uffef]/
 // A line can break after a space or a hyphen, and around a CJK character.
-const SEGMENT_PATTERN = /(?:[\u2e80-\ud7ff]|[^\s\u2e80-\ud7ff-]+-*|-+)\s*/g
+const SEGMENT_PATTERN = /(?:[\u2e80-\ud7ff]|[^ \u2e80-\ud7ff-]+-*|-+)\s*/g
 
 function getCharacterWidthEm (character) {
   if (MONOSPACE_PATTERN.test(character)) return MONOSPACE_WIDTH_EM

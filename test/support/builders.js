@@ -1,5 +1,10 @@
 // Valid entities with every stored field. Each builder takes the fields to override.
 
+import { DEFAULT_SETTINGS } from '#src/domain/settings-schema.js'
+
+/** A time after every default timestamp. */
+export const NOW = new Date('2026-05-17T10:00:00.000Z')
+
 const CREATED_AT = '2026-01-01T12:00:00.000Z'
 const HISTORY_TIMESTAMP = '2026-01-02T12:00:00.000Z'
 
@@ -101,4 +106,9 @@ export function buildWantItem (overrides) {
     createdAt: CREATED_AT,
     ...overrides
   }
+}
+
+export function buildCollection (overrides) {
+  const entities = { recordDocuments: [], styluses: [], wantItems: [] }
+  return { ...entities, settings: DEFAULT_SETTINGS, ...overrides }
 }

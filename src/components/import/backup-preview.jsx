@@ -36,7 +36,7 @@ function OverLimitNotice ({ counts: { overLimitRecords, overLimitWantItems } }) 
   const openPaywall = () => navigation.navigate(ROUTES.paywall, { reason })
   return (
     <Notice title='Over the free limit.' message={`${countTexts.join(' and ')} will be left out.`}>
-      <Button isSmall label='Upgrade' onPress={openPaywall} />
+      <Button isSmall variant='inverse' label='Upgrade' onPress={openPaywall} />
     </Notice>
   )
 }

@@ -54,6 +54,7 @@ export function StorageBanner ({ children }) {
           >
             <Button
               isSmall
+              variant='inverse'
               label={problem.buttonLabel}
               onPress={() => dispatch(problem.createAction())}
             />

@@ -5,11 +5,12 @@ import { useTheme } from '#src/hooks/use-theme.js'
 import { TILE_COLORS } from '#src/styles/tile-colors.js'
 
 const COLORS = Object.values(TILE_COLORS)
+const COLOR_COUNT = COLORS.length
 const SPINE_COUNT = 26
 
 const SPINE_STYLES = Array.from({ length: SPINE_COUNT }, (_, index) => ({
   // The offset grows with each cycle, so that the colour sequence does not visibly repeat.
-  backgroundColor: COLORS[(index * 5 + Math.floor(index / COLORS.length)) % COLORS.length].background,
+  backgroundColor: COLORS[(index * 5 + Math.floor(index / COLOR_COUNT)) % COLOR_COUNT].background,
   height: index % 9 === 3 || index % 7 === 3 ? '78%' : '100%'
 }))
 

@@ -72,3 +72,12 @@ test('keeps the order of the records', () => {
   const records = [{ title: 'Blue Train' }, { title: 'Red' }, { title: 'Blue' }]
   expect(findTitles({ records, query: 'blue' })).toEqual(['Blue Train', 'Blue'])
 })
+
+test('does not match the zeros that pad a barcode', () => {
+  expect(findTitles({ records: [{ barcode: '724384260910' }], query: '007' })).toEqual([])
+})
+
+test('finds a full-width catalogue number without its punctuation', () => {
+  const records = [{ title: 'Low', catalogNumber: 'ＥＡＳ－８０５５０' }]
+  expect(findTitles({ records, query: 'eas80550' })).toEqual(['Low'])
+})

@@ -1,8 +1,9 @@
-import { findLetterIndex, sortRecords } from '#src/domain/record-sort.js'
+import { findLetterIndex, sortRecords, sortRecordsByArtist } from '#src/domain/record-sort.js'
 import { buildRecord } from '#test/support/builders.js'
 
 function sortFields ({ fieldsList, ...options }) {
-  return sortRecords({ records: fieldsList.map((fields) => buildRecord(fields)), ...options })
+  const recordsByArtist = sortRecordsByArtist(fieldsList.map((fields) => buildRecord(fields)))
+  return sortRecords({ recordsByArtist, ...options })
 }
 
 const sortTitles = (options) => sortFields(options).map(({ title }) => title)
@@ -18,6 +19,7 @@ describe.each(['artist', 'title'])('the %s sort', (sortName) => {
     ['ignores a leading "The"', ['Air', 'The Beatles', 'THE CURE', 'Doves']],
     ['keeps "The" inside a word', ['Suede', 'The The', 'Thelonious Monk', 'Them', 'Toto']],
     ['ignores opening punctuation', ['…And Justice', '“Heroes”', 'Low', '(What’s the Story)']],
+    ['ignores punctuation after "The"', ['Air', 'The (International) Noise Conspiracy', 'Toto']],
     ['puts a name before its extensions', ['Blue', 'Blue Train', 'Blues']],
     ['puts digits and other scripts after Z', ['ZZ Top', '10cc', 'Кино']]
   ])('%s', (_, expectedNames) => {

@@ -7,12 +7,12 @@ import {
   buildStylus,
   buildWantItem,
   NOW
-} from '#test/unit/import/builders.js'
+} from '#test/support/builders.js'
 
 const stylus = buildStylus({ ratedHours: 500 })
 const wantItem = buildWantItem()
 const recordDocument = buildRecordDocument({
-  plays: [{ stylusId: stylus.id, minutes: 90 }],
+  plays: [{ stylusId: stylus.id, minutes: 90, playedAt: NOW.toISOString() }],
   cleanings: [{ cleanedAt: '2026-03-02T09:00:00.000Z' }]
 })
 const fullCollection = buildCollection({

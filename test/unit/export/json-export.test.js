@@ -4,7 +4,7 @@ import {
   buildRecordDocument,
   buildStylus,
   NOW
-} from '#test/unit/import/builders.js'
+} from '#test/support/builders.js'
 
 const stylus = buildStylus({ ratedHours: 500, initialHours: 10 })
 const deletedStylus = buildStylus()

@@ -4,8 +4,8 @@ import { createCsvExport } from '#src/export/csv-export.js'
 import { createJsonExport } from '#src/export/json-export.js'
 import { planRestore } from '#src/import/restore-plan.js'
 import { collectionArbitrary, PROPERTY_OPTIONS } from '#test/support/arbitraries.js'
-import { buildCollection, NOW } from '#test/unit/import/builders.js'
-import { parseFile, planFile } from '#test/unit/import/helpers.js'
+import { buildCollection, NOW } from '#test/support/builders.js'
+import { parseFile, planFile } from '#test/unit/import/import-steps.js'
 
 function assertForAllCollections (assertion) {
   fc.assert(fc.property(collectionArbitrary, assertion), PROPERTY_OPTIONS)

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 
-import { parseFile } from './helpers.js'
+import { parseFile } from './import-steps.js'
 
 // Every release must open this file. Never regenerate it: add a fixture for each new version.
 const VERSION_1_TEXT = readFileSync('test/fixtures/backup-v1.json', 'utf8')

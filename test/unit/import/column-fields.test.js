@@ -7,7 +7,7 @@ import {
 import { matchHeaderName } from '#src/import/header-matching.js'
 import { HEADER_NAMES } from '#src/import/header-names.js'
 
-import { parseFile } from './helpers.js'
+import { parseFile } from './import-steps.js'
 
 function getColumnFields (content) {
   return parseFile({ content }).options.columnFields

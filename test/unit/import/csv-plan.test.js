@@ -5,8 +5,8 @@ import { createRecordFieldsSchema } from '#src/domain/record-schema.js'
 import { wantItemFieldsSchema } from '#src/domain/want-item-schema.js'
 import { PROPERTY_OPTIONS } from '#test/support/arbitraries.js'
 
-import { buildCollection, buildList, buildRecordDocument, buildWantItem, NOW } from './builders.js'
-import { planFile, planRow } from './helpers.js'
+import { buildCollection, buildList, buildRecordDocument, buildWantItem, NOW } from '#test/support/builders.js'
+import { planFile, planRow } from './import-steps.js'
 
 function getRowNumbers (rows) {
   return rows.map(({ rowNumber }) => rowNumber)

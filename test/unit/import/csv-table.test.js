@@ -1,4 +1,4 @@
-import { getEntryNames, parseFile, planFile } from './helpers.js'
+import { getEntryNames, parseFile, planFile } from './import-steps.js'
 
 function getColumnNames (content) {
   return parseFile({ content }).table.columns.map(({ name }) => name)

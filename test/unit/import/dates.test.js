@@ -1,4 +1,4 @@
-import { importRow, planRow } from './helpers.js'
+import { importRow, planRow } from './import-steps.js'
 
 function importDateAdded (cell) {
   return planRow({ 'Date Added': cell }).entries[0]

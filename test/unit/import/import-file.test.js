@@ -2,8 +2,8 @@ import { createCsvExport } from '#src/export/csv-export.js'
 import { ImportError } from '#src/import/import-error.js'
 import { assertFileSize } from '#src/import/import-file.js'
 
-import { buildCollection, buildRecordDocument, buildStylus, NOW } from './builders.js'
-import { parseFile, planFile } from './helpers.js'
+import { buildCollection, buildRecordDocument, buildStylus, NOW } from '#test/support/builders.js'
+import { parseFile, planFile } from './import-steps.js'
 
 const BYTES_PER_MB = 1024 * 1024
 const CSV_TEXT = 'Artist,Title\nZoë Marr,Années\n'

@@ -1,5 +1,5 @@
-import { buildCollection } from './builders.js'
-import { importRow } from './helpers.js'
+import { buildCollection } from '#test/support/builders.js'
+import { importRow } from './import-steps.js'
 
 test.each([
   ['42:27', 42],

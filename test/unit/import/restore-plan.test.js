@@ -7,7 +7,7 @@ import {
   buildRecordDocument,
   buildStylus,
   buildWantItem
-} from './builders.js'
+} from '#test/support/builders.js'
 
 const EARLIER = '2026-01-01T00:00:00.000Z'
 const LATER = '2026-02-01T00:00:00.000Z'

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 
-import { planFile } from './helpers.js'
+import { planFile } from './import-steps.js'
 
 function readFixture (name) {
   return readFileSync(`test/fixtures/import/${name}`)

@@ -1,4 +1,4 @@
-import { importRow, planRow } from './helpers.js'
+import { importRow, planRow } from './import-steps.js'
 
 const WANTLIST = { name: 'wantlist.csv' }
 

@@ -95,3 +95,17 @@ describe('the minutes lookup', () => {
     expect(value).toBe(expectedMinutes)
   })
 })
+
+test('a catalogue number search gives the entry that was searched for', async () => {
+  const labelInfo = [
+    { label: { name: 'Argo' }, 'catalog-number': 'LP-628' },
+    { label: { name: 'Argo' }, 'catalog-number': 'LPS-628' }
+  ]
+  const data = { count: 1, releases: [{ id: 'b1c2', 'label-info': labelInfo }] }
+  const client = createScriptedClient({ responses: [{ data }] })
+
+  const outcome = client.startSearch({ criteria: { catalogNumber: 'lps 628' } })
+  await jest.runAllTimersAsync()
+
+  expect(outcome.value.releases[0].fields.catalogNumber).toBe('LPS-628')
+})

@@ -164,3 +164,32 @@ describe('cancellation', () => {
     expect(outcome.value).toEqual(NO_RELEASES)
   })
 })
+
+test('rejects at 10 seconds when the network check never resolves', async () => {
+  const outcome = createScriptedClient({ isOffline: () => new Promise(() => {}) }).startSearch()
+
+  await jest.advanceTimersByTimeAsync(10_000)
+
+  expect(outcome.error).toEqual(expect.any(Error))
+})
+
+test('settles within 10 seconds after the device clock is set back', async () => {
+  const client = createScriptedClient({})
+  client.startSearch()
+  await jest.advanceTimersByTimeAsync(5000)
+  jest.setSystemTime(Date.now() - 3_600_000)
+
+  const outcome = client.startSearch()
+  await jest.advanceTimersByTimeAsync(10_000)
+
+  expect(outcome.settledAt).toEqual(expect.any(Number))
+})
+
+test('sends nothing for a signal that is already aborted', async () => {
+  const client = createScriptedClient({})
+
+  client.startSearch({ signal: AbortSignal.abort() })
+  await jest.runAllTimersAsync()
+
+  expect(client.requests).toEqual([])
+})

@@ -170,3 +170,8 @@ describe('rankReleases', () => {
     expect(rankIds(['a', 'b', 'a'].map((id) => ({ id, isVinyl: true })))).toEqual(['a', 'b'])
   })
 })
+
+test.each(['12" LaserDisc', 'VinylDisc (CD side)'])('%s is not vinyl', (format) => {
+  const { releases } = mapSearchResponse({ releases: [{ id: 'b1c2', media: [{ format }] }] })
+  expect(releases[0].isVinyl).toBe(false)
+})

@@ -146,3 +146,16 @@ describe.each(['2', '10'])('data with the newer schema version %s', (schemaVersi
     expect(store.storage.writes).toEqual([])
   })
 })
+
+test('loads the other records when the read of one key rejects', async () => {
+  const recordDocuments = [buildRecordDocument(), buildRecordDocument()]
+  const storage = createRecordingStorage(await createStorageSnapshot({ recordDocuments }))
+  const { getMany } = storage
+  storage.getMany = (keys) => keys.includes(`record:${recordDocuments[0].record.id}`)
+    ? Promise.reject(new Error('Row too big to fit into CursorWindow'))
+    : getMany(keys)
+
+  const store = await loadStore({ storage })
+
+  expect(store.select(selectRecordCount)).toBe(1)
+})

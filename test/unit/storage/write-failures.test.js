@@ -5,8 +5,14 @@ import { addRecord } from '#src/store/record-editing.js'
 import { logPlay } from '#src/store/record-history.js'
 import { updateSettings } from '#src/store/settings.js'
 import { flushWrites, selectStorageStatus } from '#src/store/storage-status.js'
+import { deleteStylus, putStylus, selectStyluses } from '#src/store/styluses.js'
 import { deleteWantItemWithUndo, selectWantItemCount } from '#src/store/want-items.js'
-import { buildRecordDocument, buildRecordFields, buildWantItem } from '#test/support/builders.js'
+import {
+  buildRecordDocument,
+  buildRecordFields,
+  buildStylus,
+  buildWantItem
+} from '#test/support/builders.js'
 import {
   installFakeClock,
   launchStore,
@@ -102,4 +108,17 @@ test.each([
   const { select } = await restartStore(store)
   expect({ recordCount: select(selectRecordCount), wantItemCount: select(selectWantItemCount) })
     .toEqual(expectedCounts)
+})
+
+test('a failed deletion of the active stylus never leaves two active', async () => {
+  const stylus = buildStylus()
+  const store = await launchStore({ styluses: [stylus] })
+  store.storage.failingMethodNames = ['removeMany']
+  store.dispatch(deleteStylus(stylus.id))
+  await waitForWrites()
+
+  store.dispatch(putStylus(buildStylus()))
+
+  const { select } = await restartStore(store)
+  expect(select(selectStyluses).filter(({ active }) => active)).toHaveLength(1)
 })

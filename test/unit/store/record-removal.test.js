@@ -179,3 +179,13 @@ describe('after a removal', () => {
     expect(getStoredDocument(PLAYED_ID) !== null).toBe(isStored)
   })
 })
+
+test('the toast does not report a fall of 0.0 hours', async () => {
+  const stylus = buildStylus()
+  const recordDocument = buildRecordDocument({ plays: [{ stylusId: stylus.id, minutes: 2 }] })
+  const store = await launchStore({ recordDocuments: [recordDocument], styluses: [stylus] })
+
+  store.dispatch(removeRecord(recordDocument.record.id))
+
+  expect(store.select(selectToasts)[0].detail).toBe('Estimated stylus hours down 2 min')
+})

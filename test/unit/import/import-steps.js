@@ -3,7 +3,7 @@ import Papa from 'papaparse'
 import { planCsvImport } from '#src/import/csv-plan.js'
 import { parseImportFile } from '#src/import/import-file.js'
 
-import { buildCollection, NOW } from './builders.js'
+import { buildCollection, NOW } from '#test/support/builders.js'
 
 /** `content` is a string or a Buffer. */
 export function parseFile ({ name = 'collection.csv', content }) {
