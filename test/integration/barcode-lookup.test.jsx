@@ -74,6 +74,16 @@ describe('"Lookup unavailable"', () => {
     expect(getHeading('Lookup unavailable')).toBeOnTheScreen()
   })
 
+  test('follows a network check that has not answered in 10 s', async () => {
+    const { networkStatus } = await renderApp()
+    jest.spyOn(networkStatus, 'isOffline').mockReturnValue(new Promise(() => {}))
+
+    await lookUpBarcode('634904032418')
+    await advanceTime(10_000)
+
+    expect(getHeading('Lookup unavailable')).toBeOnTheScreen()
+  })
+
   test('follows a 200 response that is not JSON', async () => {
     const { httpAdapter } = await renderApp()
     httpAdapter.mockResolvedValue({ status: 200, headers: {}, data: '<html>Sign in</html>' })

@@ -118,9 +118,9 @@ describe('Pick a record', () => {
 
   test('suggests a different record on Another', async () => {
     await pressControls('Pick a record')
-    const firstTitle = getHeading(/^Album/).props.children
+    const firstTitle = getHeading(/^Album/).props['aria-label']
     await pressControls('Another')
-    const secondTitle = getHeading(/^Album/).props.children
+    const secondTitle = getHeading(/^Album/).props['aria-label']
 
     expect([firstTitle, secondTitle].sort()).toEqual(['Album 01', 'Album 02'])
   })

@@ -75,8 +75,10 @@ describe('a failed write', () => {
 })
 
 describe('a failed read', () => {
+  let getMany
+
   beforeEach(async () => {
-    jest.spyOn(app.storage, 'getMany').mockRejectedValueOnce(STORAGE_ERROR)
+    getMany = jest.spyOn(app.storage, 'getMany').mockRejectedValue(STORAGE_ERROR)
     await app.restartApp()
   })
 
@@ -86,6 +88,7 @@ describe('a failed read', () => {
   })
 
   test('opens the Shelf when Retry succeeds', async () => {
+    getMany.mockRestore()
     await pressControls('Retry')
 
     expect(getShelfTitles()).toEqual(['Album 01', 'Album 02'])
