@@ -24,6 +24,8 @@ export default {
   setupFilesAfterEnv: ['<rootDir>/test/support/jest-setup.js'],
   transform: { '\\.(jsx|mjs)$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  // React's development build reads these for every element, and a sandbox global is slow to read.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Object'],
   // The first render in a file transforms React Native's lazily loaded modules.
   testTimeout: 60_000
 }
