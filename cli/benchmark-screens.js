@@ -75,12 +75,16 @@ function installTimers () {
   }).observe(document.body, { childList: true, characterData: true, subtree: true })
 }
 
-async function measureLaunch ({ context, url, paintSamples, contentSamples }) {
-  const page = await context.newPage()
-  const session = await context.newCDPSession(page)
+async function measureLaunch ({ browser, url, paintSamples, contentSamples }) {
+  const page = await browser.newPage({ viewport: { width: 390, height: 844 } })
+  // The first load writes the sample data. The second reads it, as a normal launch does.
+  for (let loadIndex = 0; loadIndex < 2; loadIndex += 1) {
+    await page.goto(url)
+    await page.getByTestId('record-tile').first().waitFor()
+  }
+  const session = await page.context().newCDPSession(page)
   await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLING_RATE })
-  await page.goto(url)
-  await page.getByTestId('record-tile').first().waitFor()
+  await page.waitForTimeout(SETTLE_DELAY_MS)
   await page.evaluate(installTimers)
   for (const [name, prepareInput] of INTERACTIONS) {
     const sendInput = await prepareInput(page)
@@ -102,9 +106,8 @@ const contentSamples = createSampleSet()
 
 await runWithPreview(async ({ browser, baseUrl }) => {
   const url = `${baseUrl}?recordCount=${options['record-count']}&subscriptionStatus=subscribed`
-  const context = await browser.newContext({ viewport: { width: 390, height: 844 } })
   for (let launchIndex = 0; launchIndex < LAUNCH_COUNT; launchIndex += 1) {
-    await measureLaunch({ context, url, paintSamples, contentSamples })
+    await measureLaunch({ browser, url, paintSamples, contentSamples })
   }
 })
 

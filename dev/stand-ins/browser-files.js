@@ -19,7 +19,7 @@ function openFileChooser () {
 export const browserFileService = {
   async shareFiles ({ files, mimeType }) {
     for (const file of files) downloadFile({ ...file, mimeType })
-    return true
+    return 'shared'
   },
   async pickFile () {
     const file = await openFileChooser()

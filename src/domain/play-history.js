@@ -10,9 +10,9 @@ function findCutoffTimestamp ({ recordDocuments, minPlayCount }) {
   const timestamps = recordDocuments
     .map((recordDocument) => summarizeRecordDocument(recordDocument).lastPlayedAt)
     .filter((timestamp) => timestamp !== null)
-    .sort()
   if (timestamps.length < minPlayCount) return ''
-  return getStartOfDayTimestamp(timestamps[timestamps.length - minPlayCount])
+  const timesMs = Float64Array.from(timestamps, (timestamp) => Date.parse(timestamp)).sort()
+  return getStartOfDayTimestamp(timesMs[timesMs.length - minPlayCount])
 }
 
 /**

@@ -25,7 +25,8 @@ export const summarizeRecordDocument = memoizeByReference(({ plays, cleanings })
     }
   }
 
-  return { lastPlayedAt, lastCleanedAt, playCountSinceCleaning, minutesByStylusId }
+  const playTimesMs = plays.map(({ playedAt }) => Date.parse(playedAt))
+  return { lastPlayedAt, lastCleanedAt, playCountSinceCleaning, minutesByStylusId, playTimesMs }
 })
 
 export function isCleaningDue ({ recordDocument, cleanThresholdPlays }) {

@@ -47,3 +47,11 @@ export const stylusSchema = stylusFieldsSchema.extend({
   id: idSchema,
   retiredAt: createOptionalSchema(calendarDateSchema)
 })
+
+/** The form's schema. A stylus that stays retired cannot be installed after `retiredAt`. */
+export function createEditedStylusSchema ({ retiredAt }) {
+  return stylusFieldsSchema.refine(
+    ({ active, installedAt }) => active || retiredAt === null || installedAt <= retiredAt,
+    { path: ['installedAt'], error: 'Choose a date before this stylus was retired' }
+  )
+}

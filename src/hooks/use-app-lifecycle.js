@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { refreshClock, selectNow } from '#src/store/clock.js'
 import { refreshEntitlement } from '#src/store/entitlement.js'
-import { handleAppStateChange } from '#src/store/lifecycle.js'
+import { handleAppStateChange, warmCaches } from '#src/store/lifecycle.js'
 import { useServices } from './use-services.js'
 
 /** Connects the loaded store to app state changes, app store updates and the change of day. */
@@ -13,6 +13,10 @@ export function useAppLifecycle () {
   const dispatch = useDispatch()
   const { billing } = useServices()
   const now = useSelector(selectNow)
+
+  useEffect(() => {
+    dispatch(warmCaches())
+  }, [dispatch])
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

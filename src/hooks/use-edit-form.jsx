@@ -1,14 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useRef } from 'react'
-import { useForm, useWatch } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 import { useDispatch } from 'react-redux'
 
 import { Dialog } from '#src/components/overlay/dialog.jsx'
 import { useOverlay } from './use-overlay.js'
 
-/** Compares as text, because inputs turn 1959 into "1959" and null into "". */
-function hasChangedValue ({ values, defaultValues }) {
+/** Stricter than `isDirty`, because inputs turn 1959 into "1959" and null into "". */
+function hasChangedValue (form) {
+  const values = form.getValues()
+  const { defaultValues } = form.formState
   return Object.keys(values).some(
     (name) => String(values[name] ?? '') !== String(defaultValues[name] ?? '')
   )
@@ -27,14 +29,10 @@ export function useEditForm ({ createSchema, defaultValues }) {
     defaultValues,
     resolver: (...parameters) => zodResolver(createSchema({ now: new Date() }))(...parameters)
   })
-  const hasChanges = useWatch({
-    control: form.control,
-    compute: (values) => hasChangedValue({ values, defaultValues: form.formState.defaultValues })
-  })
 
-  usePreventRemove(hasChanges, ({ data }) => {
+  usePreventRemove(form.formState.isDirty, ({ data }) => {
     const leavePage = () => navigation.dispatch(data.action)
-    if (isFinishedRef.current) {
+    if (isFinishedRef.current || !hasChangedValue(form)) {
       leavePage()
       return
     }

@@ -8,7 +8,7 @@ import { useAppLifecycle } from '#src/hooks/use-app-lifecycle.js'
 import { useTheme } from '#src/hooks/use-theme.js'
 import { StackNavigator } from './stack-navigator.jsx'
 
-/** The navigator, with the storage banner, toasts, sheets and dialogs layered above it. */
+/** The navigator, with the storage banner, sheets, dialogs and toasts layered above it. */
 export function NavigationRoot () {
   const { background } = useTheme()
   const navigationTheme = useMemo(
@@ -18,13 +18,13 @@ export function NavigationRoot () {
   useAppLifecycle()
   return (
     <NavigationContainer theme={navigationTheme}>
-      <OverlayHost>
-        <ToastHost>
+      <ToastHost>
+        <OverlayHost>
           <StorageBanner>
             <StackNavigator />
           </StorageBanner>
-        </ToastHost>
-      </OverlayHost>
+        </OverlayHost>
+      </ToastHost>
     </NavigationContainer>
   )
 }

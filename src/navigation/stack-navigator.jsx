@@ -27,6 +27,9 @@ const Stack = createNativeStackNavigator()
 
 const SCANNER_OPTIONS = { statusBarStyle: 'light' }
 
+// A toast can open a new stylus's form while another's is open, and must not reuse that page.
+const getStylusFormId = ({ params }) => params?.stylus.id ?? 'new'
+
 /** Every route is a card: on iOS, a native modal would cover the toasts and dialogs. */
 export function StackNavigator () {
   const animation = useReducedMotion() ? 'fade' : 'default'
@@ -46,7 +49,7 @@ export function StackNavigator () {
       <Stack.Screen name={ROUTES.stats} component={StatsPage} />
       <Stack.Screen name={ROUTES.playHistory} component={PlayHistoryPage} />
       <Stack.Screen name={ROUTES.styluses} component={StylusesPage} />
-      <Stack.Screen name={ROUTES.stylusForm} component={StylusFormPage} />
+      <Stack.Screen name={ROUTES.stylusForm} component={StylusFormPage} getId={getStylusFormId} />
       <Stack.Screen name={ROUTES.defaultMinutesForm} component={DefaultMinutesFormPage} />
       <Stack.Screen name={ROUTES.import} component={ImportPage} />
       <Stack.Screen name={ROUTES.paywall} component={PaywallPage} />

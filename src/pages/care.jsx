@@ -5,6 +5,7 @@ import { Button } from '#src/components/common/button.jsx'
 import { LockedPanel } from '#src/components/common/locked-panel.jsx'
 import { LinkRow } from '#src/components/common/row.jsx'
 import { Section } from '#src/components/common/section.jsx'
+import { DeferredContent } from '#src/components/layout/deferred-content.jsx'
 import { TabHeader } from '#src/components/layout/page-header.jsx'
 import { Page, PageContent } from '#src/components/layout/page.jsx'
 import { NoStylusPanel } from '#src/components/stylus/no-stylus-panel.jsx'
@@ -28,7 +29,7 @@ export function CarePage ({ navigation }) {
       </TabHeader>
       <PageContent>
         {activeStylus ? <StylusPanel stylus={activeStylus} /> : <NoStylusPanel />}
-        {isPro && <CleaningSchedule />}
+        {isPro && <DeferredContent><CleaningSchedule /></DeferredContent>}
         {!isPro && (
           <LockedPanel
             reason='careSchedule'

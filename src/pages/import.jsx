@@ -7,6 +7,7 @@ import { FileChooser } from '#src/components/import/file-chooser.jsx'
 import { ImportResult } from '#src/components/import/import-result.jsx'
 import { StackHeader } from '#src/components/layout/page-header.jsx'
 import { Page } from '#src/components/layout/page.jsx'
+import { warmCaches } from '#src/store/lifecycle.js'
 
 /** Route parameters: `destination`, optional, preselects 'records' or 'wantItems'. */
 export function ImportPage ({ route }) {
@@ -14,9 +15,10 @@ export function ImportPage ({ route }) {
   const [parsedFile, setParsedFile] = useState(null)
   const [summary, setSummary] = useState(null)
 
-  function startSaving (confirmation) {
-    dispatch(confirmation.action)
+  async function startSaving (confirmation) {
     setSummary(confirmation.summary)
+    await dispatch(confirmation.action)
+    dispatch(warmCaches())
   }
 
   function renderStep () {

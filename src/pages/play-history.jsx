@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native'
 import { useMemo, useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { DayHeader, PlayRow } from '#src/components/care/play-history-rows.jsx'
 import { Button } from '#src/components/common/button.jsx'
 import { EmptyState } from '#src/components/common/empty-state.jsx'
+import { DeferredContent } from '#src/components/layout/deferred-content.jsx'
 import { StackHeader } from '#src/components/layout/page-header.jsx'
 import { PageList } from '#src/components/layout/page-list.jsx'
 import { Page } from '#src/components/layout/page.jsx'
@@ -25,7 +27,8 @@ function renderItem ({ item }) {
   return item.type === 'day' ? <DayHeader day={item.day} /> : <PlayRow play={item.play} />
 }
 
-export function PlayHistoryPage ({ navigation }) {
+function PlayHistoryList () {
+  const navigation = useNavigation()
   const [minPlayCount, setMinPlayCount] = useState(PAGE_PLAY_COUNT)
   const totalPlayCount = useSelector(selectPlayCount)
   const days = useSelector((state) => selectPlayHistory(state, minPlayCount))
@@ -37,27 +40,33 @@ export function PlayHistoryPage ({ navigation }) {
   }
 
   return (
+    <PageList
+      data={items}
+      getItemType={getItemType}
+      renderItem={renderItem}
+      onEndReached={loadOlderPlays}
+      onEndReachedThreshold={2}
+      ListEmptyComponent={
+        <EmptyState
+          iconName='play'
+          title='No plays yet'
+          message='Tap Log play when you put a record on, and it appears here.'
+        >
+          <Button
+            label='Go to your shelf'
+            onPress={() => navigation.popTo(ROUTES.tabs, { screen: ROUTES.shelf })}
+          />
+        </EmptyState>
+      }
+    />
+  )
+}
+
+export function PlayHistoryPage () {
+  return (
     <Page>
       <StackHeader title='Play history' />
-      <PageList
-        data={items}
-        getItemType={getItemType}
-        renderItem={renderItem}
-        onEndReached={loadOlderPlays}
-        onEndReachedThreshold={2}
-        ListEmptyComponent={
-          <EmptyState
-            iconName='play'
-            title='No plays yet'
-            message='Tap Log play when you put a record on, and it appears here.'
-          >
-            <Button
-              label='Go to your shelf'
-              onPress={() => navigation.popTo(ROUTES.tabs, { screen: ROUTES.shelf })}
-            />
-          </EmptyState>
-        }
-      />
+      <DeferredContent><PlayHistoryList /></DeferredContent>
     </Page>
   )
 }

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { Button } from '#src/components/common/button.jsx'
 import { Columns } from '#src/components/layout/columns.jsx'
+import { DeferredContent } from '#src/components/layout/deferred-content.jsx'
 import { StackHeader } from '#src/components/layout/page-header.jsx'
 import { Page, PageContent } from '#src/components/layout/page.jsx'
 import { CleaningStatus } from '#src/components/record/cleaning-status.jsx'
@@ -45,8 +46,10 @@ function RecordDetail ({ navigation, recordDocument }) {
           <Button label='Log play' iconName='play' variant='primary' onPress={logPlay} />
           <Button label='Log clean' onPress={recordActions.logCleaning} />
         </Columns>
-        <RecordFacts record={record} />
-        <RecordHistory recordDocument={recordDocument} />
+        <DeferredContent>
+          <RecordFacts record={record} />
+          <RecordHistory recordDocument={recordDocument} />
+        </DeferredContent>
       </PageContent>
     </Page>
   )

@@ -6,6 +6,7 @@ import { EmptyState } from '#src/components/common/empty-state.jsx'
 import { LockedPanel } from '#src/components/common/locked-panel.jsx'
 import { Panel, PanelFigure, PanelFigures } from '#src/components/common/panel.jsx'
 import { Section, SectionBody } from '#src/components/common/section.jsx'
+import { DeferredContent } from '#src/components/layout/deferred-content.jsx'
 import { StackHeader } from '#src/components/layout/page-header.jsx'
 import { Page, PageContent } from '#src/components/layout/page.jsx'
 import { Spines } from '#src/components/record/spines.jsx'
@@ -44,12 +45,14 @@ function Statistics () {
           <PanelFigure value={formatNumber(playCountIn365Days)} label={'Plays in\n365 days'} />
         </PanelFigures>
       </Panel>
-      <Section title='Plays by month'>
-        <SectionBody><MonthChart months={statistics.months} /></SectionBody>
-      </Section>
-      <MostPlayed entries={statistics.mostPlayedRecords} />
-      <GradeSplit title='Media grades' gradeCounts={statistics.mediaGrades} />
-      <GradeSplit title='Sleeve grades' gradeCounts={statistics.sleeveGrades} />
+      <DeferredContent>
+        <Section title='Plays by month'>
+          <SectionBody><MonthChart months={statistics.months} /></SectionBody>
+        </Section>
+        <MostPlayed entries={statistics.mostPlayedRecords} />
+        <GradeSplit title='Media grades' gradeCounts={statistics.mediaGrades} />
+        <GradeSplit title='Sleeve grades' gradeCounts={statistics.sleeveGrades} />
+      </DeferredContent>
     </>
   )
 }

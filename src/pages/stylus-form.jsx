@@ -8,7 +8,10 @@ import { LinkPlaysDialog } from '#src/components/stylus/link-plays-dialog.jsx'
 import { StylusFields } from '#src/components/stylus/stylus-fields.jsx'
 import { getCalendarDate } from '#src/domain/calendar.js'
 import { createStylus } from '#src/domain/entities.js'
-import { DEFAULT_CLEAN_THRESHOLD_PLAYS, stylusFieldsSchema } from '#src/domain/stylus-schema.js'
+import {
+  createEditedStylusSchema,
+  DEFAULT_CLEAN_THRESHOLD_PLAYS
+} from '#src/domain/stylus-schema.js'
 import { useEditForm } from '#src/hooks/use-edit-form.jsx'
 import { useOverlay } from '#src/hooks/use-overlay.js'
 import { selectUnlinkedPlaysSince } from '#src/store/care-selectors.js'
@@ -20,7 +23,7 @@ export function StylusFormPage ({ navigation, route }) {
   const store = useStore()
   const { openOverlay } = useOverlay()
   const { form, finishEditing, dispatchAndClose } = useEditForm({
-    createSchema: () => stylusFieldsSchema,
+    createSchema: () => createEditedStylusSchema({ retiredAt: stylus?.retiredAt ?? null }),
     defaultValues: stylus ?? {
       installedAt: getCalendarDate(new Date()),
       cleanThresholdPlays: DEFAULT_CLEAN_THRESHOLD_PLAYS,

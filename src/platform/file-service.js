@@ -30,14 +30,15 @@ async function writeExportFile ({ name, content }) {
   return encodeURI(`file://${path}`)
 }
 
-/** Opens the share sheet with `files`. Resolves false when the user cancels on iOS. */
+/** Opens the share sheet with `files`. Resolves to 'shared', 'cancelled' or 'unknown'. */
 async function shareFiles ({ files, mimeType }) {
   await resetExportDirectory()
   const urls = await Promise.all(files.map(writeExportFile))
   const { success } = await Share.open({ urls, type: mimeType, failOnCancel: false })
+  if (success) return 'shared'
   // On Android, `success` is the receiving app's activity result. Most apps set none, so a
   // completed share is indistinguishable from a cancelled one.
-  return success || Platform.OS === 'android'
+  return Platform.OS === 'android' ? 'unknown' : 'cancelled'
 }
 
 async function pickDocument () {

@@ -11,8 +11,7 @@ export class UnsupportedSchemaVersionError extends Error {}
 function parseEntryInto ({ slices, key, json }) {
   const entitySlice = ENTITY_SLICES.find(({ keyPrefix }) => key.startsWith(keyPrefix))
   if (entitySlice !== undefined) {
-    const id = key.slice(entitySlice.keyPrefix.length)
-    slices[entitySlice.sliceName][id] = entitySlice.parseValue(JSON.parse(json))
+    slices[entitySlice.sliceName].push(entitySlice.parseValue(JSON.parse(json)))
     return
   }
   const singleKeySlice = SINGLE_KEY_SLICES.find(({ sliceName }) => sliceName === key)
@@ -43,7 +42,7 @@ export async function readState (storage) {
   }
 
   const keys = await storage.getAllKeys()
-  const slices = Object.fromEntries(ENTITY_SLICES.map(({ sliceName }) => [sliceName, {}]))
+  const slices = Object.fromEntries(ENTITY_SLICES.map(({ sliceName }) => [sliceName, []]))
   let unreadableCount = 0
   for (let startIndex = 0; startIndex < keys.length; startIndex += MAX_BATCH_SIZE) {
     const batchKeys = keys.slice(startIndex, startIndex + MAX_BATCH_SIZE)

@@ -42,7 +42,25 @@ export const SINGLE_KEY_SLICES = [
 
 /** Slices stored as one key an entity. In write order: a stylus precedes the plays that name it. */
 export const ENTITY_SLICES = [
-  { sliceName: 'styluses', keyPrefix: 'stylus:', parseValue: stylusSchema.parse },
-  { sliceName: 'recordDocuments', keyPrefix: 'record:', parseValue: parseRecordDocument },
-  { sliceName: 'wantItems', keyPrefix: 'wantItem:', parseValue: wantItemSchema.parse }
+  {
+    sliceName: 'styluses',
+    keyPrefix: 'stylus:',
+    getEntities: Object.values,
+    getId: (stylus) => stylus.id,
+    parseValue: stylusSchema.parse
+  },
+  {
+    sliceName: 'recordDocuments',
+    keyPrefix: 'record:',
+    getEntities: (slice) => slice.documents,
+    getId: (recordDocument) => recordDocument.record.id,
+    parseValue: parseRecordDocument
+  },
+  {
+    sliceName: 'wantItems',
+    keyPrefix: 'wantItem:',
+    getEntities: Object.values,
+    getId: (wantItem) => wantItem.id,
+    parseValue: wantItemSchema.parse
+  }
 ]

@@ -9,7 +9,7 @@ export const entitlementSlice = createSlice({
     setEntitlement: (state, { payload: entitlement }) => entitlement
   },
   extraReducers: (builder) => {
-    builder.addCase(hydrateState, (state, { payload }) => payload.slices.entitlement ?? state)
+    builder.addCase(hydrateState, (state, { payload }) => payload.entitlement ?? state)
   }
 })
 

@@ -4,6 +4,7 @@ import { createCsvExport } from '#src/export/csv-export.js'
 import { createJsonExport } from '#src/export/json-export.js'
 import { assertFileSize, parseImportFile } from '#src/import/import-file.js'
 import { selectCollection } from './collection.js'
+import { yieldToEventLoop } from './event-loop.js'
 import { updateSettings } from './settings.js'
 
 const EXPORT_FORMATS = {
@@ -11,19 +12,19 @@ const EXPORT_FORMATS = {
   json: { createFiles: createJsonExport, mimeType: 'application/json' }
 }
 
-/** Lets the caller's busy state render before a long synchronous step. */
-function yieldToEventLoop () {
-  return new Promise((resolve) => setTimeout(resolve, 0))
-}
+export const markBackupMade = () => updateSettings({ lastExportedAt: new Date().toISOString() })
 
-/** Opens the share sheet with the export in `format`. Rejects when it cannot be written. */
+/**
+ * Opens the share sheet with the export in `format`, and resolves to 'shared', 'cancelled' or
+ * 'unknown'. Rejects when the export cannot be written.
+ */
 export const exportCollection = (format) => async (dispatch, getState, { fileService }) => {
   await yieldToEventLoop()
   const { createFiles, mimeType } = EXPORT_FORMATS[format]
-  const now = new Date()
-  const files = createFiles({ collection: selectCollection(getState()), now })
-  const isShared = await fileService.shareFiles({ files, mimeType })
-  if (isShared && format === 'json') dispatch(updateSettings({ lastExportedAt: now.toISOString() }))
+  const files = createFiles({ collection: selectCollection(getState()), now: new Date() })
+  const shareStatus = await fileService.shareFiles({ files, mimeType })
+  if (shareStatus === 'shared' && format === 'json') dispatch(markBackupMade())
+  return shareStatus
 }
 
 /** Resolves to the result of `parseImportFile`, or to null when the user cancels the picker. */

@@ -1,6 +1,11 @@
 import { formatDuration } from '#src/domain/display-format.js'
 import { summarizeRecordDocument } from '#src/domain/record-summary.js'
-import { deleteRecordDocuments, selectRecordDocument, updateRecord } from './record-documents.js'
+import {
+  deleteRecordDocuments,
+  selectAllRecordDocuments,
+  selectRecordDocument,
+  updateRecord
+} from './record-documents.js'
 import { selectStyluses } from './styluses.js'
 import { clearToastChannels, showToast, UNDO_TIMEOUT_MS } from './toasts.js'
 
@@ -39,7 +44,7 @@ export const removeRecord = (recordId) => (dispatch, getState) => {
 
 /** Ends every undo window at once. */
 export const deleteRemovedRecords = () => (dispatch, getState) => {
-  const recordIds = Object.values(getState().recordDocuments)
+  const recordIds = selectAllRecordDocuments(getState())
     .filter(({ record }) => record.deletedAt !== null)
     .map(({ record }) => record.id)
   if (recordIds.length > 0) dispatch(deleteRecords(recordIds))

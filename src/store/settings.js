@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit'
 
 import { DEFAULT_SETTINGS } from '#src/domain/settings-schema.js'
-import { hydrateState, mergeCollection } from './shared-actions.js'
+import { isCollectionAction } from './shared-actions.js'
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -12,9 +12,7 @@ export const settingsSlice = createSlice({
     }
   },
   extraReducers: (builder) => {
-    builder
-      .addCase(hydrateState, (state, { payload }) => payload.slices.settings ?? state)
-      .addCase(mergeCollection, (state, { payload }) => payload.settings ?? state)
+    builder.addMatcher(isCollectionAction, (state, { payload }) => payload.settings ?? state)
   }
 })
 

@@ -2,29 +2,26 @@
 // runs only the last one, and a logged play runs none unless the sort or a filter uses plays.
 
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
-import { shallowEqual } from 'react-redux'
 
 import { filterRecords, getFilterOptions } from '#src/domain/record-filters.js'
 import { pickRecord } from '#src/domain/record-picker.js'
 import { createSearchIndex, searchRecords } from '#src/domain/record-search.js'
 import { sortRecords, sortRecordsByArtist } from '#src/domain/record-sort.js'
-import { summarizeRecordDocument } from '#src/domain/record-summary.js'
 import { selectNow } from './clock.js'
-import { selectRecordDocuments } from './record-documents.js'
+import { selectLastPlayedAtGetter, selectRecordDocuments } from './record-documents.js'
 import { selectShelfFilters, selectShelfQuery } from './shelf.js'
 
 const selectShelfSort = (state) => state.settings.shelfSort
+
+function areArraysEqual (first, second) {
+  return first.length === second.length && first.every((item, index) => item === second[index])
+}
 
 /** Keeps its reference when only plays or cleanings change. */
 const selectRecords = createSelector(
   [selectRecordDocuments],
   (recordDocuments) => recordDocuments.map(({ record }) => record),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } }
-)
-
-const selectLastPlayedAtGetter = createSelector(
-  [(state) => state.recordDocuments],
-  (documentsById) => (record) => summarizeRecordDocument(documentsById[record.id]).lastPlayedAt
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: areArraysEqual } }
 )
 
 function selectSortPlayInput (state) {

@@ -2,7 +2,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit'
 
 import { getCalendarDate } from '#src/domain/calendar.js'
 import { compareValues } from '#src/domain/text.js'
-import { hydrateState, mergeCollection } from './shared-actions.js'
+import { isCollectionAction } from './shared-actions.js'
 
 export const stylusesSlice = createSlice({
   name: 'styluses',
@@ -22,11 +22,9 @@ export const stylusesSlice = createSlice({
     }
   },
   extraReducers: (builder) => {
-    builder
-      .addCase(hydrateState, (state, { payload }) => payload.slices.styluses)
-      .addCase(mergeCollection, (state, { payload }) => {
-        for (const stylus of payload.styluses) state[stylus.id] = stylus
-      })
+    builder.addMatcher(isCollectionAction, (state, { payload }) => {
+      for (const stylus of payload.styluses) state[stylus.id] = stylus
+    })
   }
 })
 

@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit'
 
 import { compareValues } from '#src/domain/text.js'
-import { hydrateState, mergeCollection } from './shared-actions.js'
+import { isCollectionAction } from './shared-actions.js'
 import { showToast } from './toasts.js'
 
 export const wantItemsSlice = createSlice({
@@ -16,11 +16,9 @@ export const wantItemsSlice = createSlice({
     }
   },
   extraReducers: (builder) => {
-    builder
-      .addCase(hydrateState, (state, { payload }) => payload.slices.wantItems)
-      .addCase(mergeCollection, (state, { payload }) => {
-        for (const wantItem of payload.wantItems) state[wantItem.id] = wantItem
-      })
+    builder.addMatcher(isCollectionAction, (state, { payload }) => {
+      for (const wantItem of payload.wantItems) state[wantItem.id] = wantItem
+    })
   }
 })
 

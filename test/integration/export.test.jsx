@@ -48,6 +48,17 @@ describe('"last made"', () => {
     expect(getControl('Export JSON')).toHaveTextContent(/last made 15 Jun 2026/)
   })
 
+  test.each([
+    ['Yes, it was', /last made 15 Jun 2026/],
+    ['No', /none made yet/]
+  ])('follows the answer "%s" when the result of the share is unknown', async (answer, text) => {
+    app.fileService.shareFiles.mockResolvedValue('unknown')
+
+    await pressControls('Export JSON', answer)
+
+    expect(getControl('Export JSON')).toHaveTextContent(text)
+  })
+
   test('is not set by a CSV export', async () => {
     await pressControls('Export CSV')
 
@@ -56,7 +67,7 @@ describe('"last made"', () => {
 })
 
 test('a cancelled share is neither a backup nor an error', async () => {
-  app.fileService.shareFiles.mockResolvedValue(false)
+  app.fileService.shareFiles.mockResolvedValue('cancelled')
 
   await pressControls('Export JSON')
 

@@ -9,6 +9,7 @@ import {
   getStoredValues,
   queryControl
 } from '#test/support/app/queries.js'
+import { getControl } from '#test/support/app/queries.js'
 import { renderApp } from '#test/support/app/render-app.jsx'
 import { buildRecordDocument, buildStylus } from '#test/support/builders.js'
 
@@ -149,4 +150,12 @@ test('Remove returns to the Shelf when the record was opened from Care', async (
   await pressControls('Care', 'Low Tide', 'Remove')
 
   expect(screen.getByText('Your shelf is empty')).toBeOnTheScreen()
+})
+
+test("a removal's Undo stays reachable while a sheet is open", async () => {
+  await renderApp({ recordDocuments: buildShelf(2) })
+
+  await pressControls('Album 01', 'Remove', 'Add')
+
+  expect(getControl('Undo')).toBeOnTheScreen()
 })

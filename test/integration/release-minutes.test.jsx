@@ -61,3 +61,13 @@ test('the form still asks about a change that was made before the minutes arrive
 
   expect(getHeading('Discard changes?')).toBeOnTheScreen()
 })
+
+test('the form closes without a question when only the minutes arrived', async () => {
+  await renderApp()
+  await pressControls('Scan', 'Read In Rainbows', /XLLP 324/)
+
+  await advanceTime(1000)
+  await pressControls('Close')
+
+  expect(getHeading('Pick a release')).toBeOnTheScreen()
+})

@@ -111,3 +111,14 @@ test('Retry restarts the camera after an error', async () => {
 
   expect(getScannerProps(camera).isActive).toBe(true)
 })
+
+test('a camera frame that arrives after the scanner has closed is ignored', async () => {
+  const { camera } = await renderApp()
+  await pressControls('Scan')
+  const { onBarcodeScanned } = screen.UNSAFE_getByType(camera.ScannerView).props
+  await pressControls('Close')
+
+  await runAndSettle(() => onBarcodeScanned('634904032418'))
+
+  expect(getHeading('Shelf')).toBeOnTheScreen()
+})

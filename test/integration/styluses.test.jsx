@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { pickDate, pressControls, saveForm } from '#test/support/app/actions.js'
-import { buildPlays } from '#test/support/app/collections.js'
+import { buildPlays, buildShelf } from '#test/support/app/collections.js'
 import {
   getControl,
   getFieldError,
@@ -161,4 +161,23 @@ describe('logging a play with no active stylus', () => {
   test('uses a cleaning threshold of 10', () => {
     expect(screen.getByLabelText(/^Cleaning due\. 10 plays/)).toBeOnTheScreen()
   })
+})
+
+test('the stylus prompt opens an empty form while another stylus is being edited', async () => {
+  await renderApp({ recordDocuments: buildShelf(1), styluses: [buildStylus({ active: false })] })
+  await pressControls('Show as list', 'Log play of Album 01')
+
+  await pressControls('Settings', 'Styluses', 'Elliptical', 'Add a stylus')
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('')
+})
+
+test('a retired stylus cannot be installed after its retirement', async () => {
+  await renderApp({ styluses: [buildStylus({ active: false, retiredAt: '2026-02-01' })] })
+  await pressControls('Settings', 'Styluses', 'Elliptical')
+
+  await pickDate(/Install date/, '2026-06-10T00:00')
+  await pressControls('Save')
+
+  expect(screen.getByText('Choose a date before this stylus was retired')).toBeOnTheScreen()
 })

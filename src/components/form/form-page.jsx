@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button } from '#src/components/common/button.jsx'
 import { BottomBar } from '#src/components/layout/bottom-bar.jsx'
+import { DeferredContent } from '#src/components/layout/deferred-content.jsx'
 import { StackHeader } from '#src/components/layout/page-header.jsx'
 import { Page, PageContent } from '#src/components/layout/page.jsx'
 import { SPACING } from '#src/styles/spacing.js'
@@ -21,7 +22,7 @@ export function FormPage ({ title, form, submitLabel = 'Save', onSubmit, childre
           ScrollComponent={KeyboardAwareScrollView}
           bottomOffset={footerHeight + SPACING.xxxl}
         >
-          {children}
+          <DeferredContent>{children}</DeferredContent>
         </PageContent>
       </FormProvider>
       <KeyboardStickyView

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
+import { memo } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SCREEN_MARGIN, SPACING } from '#src/styles/spacing.js'
@@ -9,7 +10,7 @@ const CONTENT_POSITION = { disabled: true }
 const getItemId = (item) => item.id
 
 /** A virtualised list that fills a page. Each item needs an `id`. */
-export function PageList ({
+export const PageList = memo(function PageList ({
   paddingLeft = SCREEN_MARGIN,
   paddingRight = SCREEN_MARGIN,
   ...listProps
@@ -24,4 +25,4 @@ export function PageList ({
       {...listProps}
     />
   )
-}
+})

@@ -23,7 +23,7 @@ export function BarcodeScanner (scannerProps) {
 
   function lookUpBarcode (text) {
     const { success, data: barcode } = barcodeSchema.safeParse(text)
-    if (!success || hasReadRef.current) return
+    if (!success || hasReadRef.current || !navigation.isFocused()) return
     hasReadRef.current = true
     haptics.triggerLightImpact()
     navigation.navigate(ROUTES.lookupResult, { criteria: { barcode } })

@@ -4,6 +4,7 @@ import Animated, { useSharedValue, withTiming } from 'react-native-reanimated'
 
 import { OverlayContext } from '#src/hooks/use-overlay.js'
 import { useTheme } from '#src/hooks/use-theme.js'
+import { useToastPlacement } from '#src/hooks/use-toast-placement.js'
 import { MOVE_TIMING } from '#src/styles/motion.js'
 
 const NO_OVERLAY = { element: null, key: 0, isOpen: false }
@@ -16,6 +17,7 @@ export function OverlayHost ({ children }) {
   const theme = useTheme()
   const [{ element, key, isOpen }, setOverlay] = useState(NO_OVERLAY)
   const openProgress = useSharedValue(0)
+  const { setIsOverlayOpen } = useToastPlacement()
 
   const controls = useMemo(() => ({
     openProgress,
@@ -29,11 +31,12 @@ export function OverlayHost ({ children }) {
   }), [openProgress])
 
   useEffect(() => {
+    setIsOverlayOpen(isOpen)
     openProgress.set(withTiming(isOpen ? 1 : 0, MOVE_TIMING))
     if (isOpen) return
     const unmountTimer = setTimeout(() => setOverlay(NO_OVERLAY), MOVE_TIMING.duration)
     return () => clearTimeout(unmountTimer)
-  }, [isOpen, openProgress])
+  }, [isOpen, openProgress, setIsOverlayOpen])
 
   useEffect(() => {
     if (!isOpen) return

@@ -34,7 +34,8 @@ function ToastLine ({ message, actionLabel, onPress }) {
   )
 }
 
-export function Toast ({ toast: { id, message, detail, undoAction, hasStylusPrompt } }) {
+export function Toast ({ toast, canNavigate }) {
+  const { id, message, detail, undoAction, hasStylusPrompt } = toast
   const theme = useTheme()
   const dispatch = useDispatch()
   const navigation = useNavigation()
@@ -83,7 +84,7 @@ export function Toast ({ toast: { id, message, detail, undoAction, hasStylusProm
             <Caption color='background' numberOfLines={hasStylusPrompt ? 1 : 4}>{detail}</Caption>
           </View>
         )}
-        {hasStylusPrompt && (
+        {hasStylusPrompt && canNavigate && (
           <View style={[styles.prompt, { borderColor: theme.foregroundMuted }]}>
             <ToastLine message='No stylus' actionLabel='Add a stylus' onPress={openStylusForm} />
           </View>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
 import { useSelector } from 'react-redux'
 
 import { ExpandableList } from '#src/components/common/expandable-list.jsx'
@@ -11,7 +12,7 @@ import { getRecordHistory } from '#src/domain/play-history.js'
 import { ROUTES } from '#src/navigation/routes.js'
 import { selectNow } from '#src/store/clock.js'
 
-function HistoryRow ({ entry: { timestamp, play, cleaning } }) {
+const HistoryRow = memo(function HistoryRow ({ timestamp, play, cleaning }) {
   const navigation = useNavigation()
   const now = useSelector(selectNow)
   const subtitle = `${formatDay({ time: timestamp, now })}, ${formatTime(timestamp)}`
@@ -34,7 +35,7 @@ function HistoryRow ({ entry: { timestamp, play, cleaning } }) {
       onPress={() => navigation.navigate(ROUTES.playForm, { play })}
     />
   )
-}
+})
 
 export function RecordHistory ({ recordDocument }) {
   const entries = getRecordHistory(recordDocument)
@@ -49,7 +50,7 @@ export function RecordHistory ({ recordDocument }) {
     <Section title='History' count={entries.length}>
       <ExpandableList
         items={entries}
-        renderItem={(entry) => <HistoryRow key={entry.id} entry={entry} />}
+        renderItem={(entry) => <HistoryRow key={entry.id} {...entry} />}
       />
     </Section>
   )

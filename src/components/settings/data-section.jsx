@@ -6,23 +6,43 @@ import { Notice } from '#src/components/common/notice.jsx'
 import { Row } from '#src/components/common/row.jsx'
 import { Section, SectionBody } from '#src/components/common/section.jsx'
 import { Caption } from '#src/components/common/text.jsx'
+import { Dialog } from '#src/components/overlay/dialog.jsx'
 import { formatDate } from '#src/domain/display-format.js'
+import { useOverlay } from '#src/hooks/use-overlay.js'
 import { ROUTES } from '#src/navigation/routes.js'
-import { exportCollection } from '#src/store/file-transfer.js'
+import { exportCollection, markBackupMade } from '#src/store/file-transfer.js'
 import { selectSettings } from '#src/store/settings.js'
 
 export function DataSection () {
   const dispatch = useDispatch()
   const navigation = useNavigation()
+  const { openOverlay } = useOverlay()
   const { lastExportedAt } = useSelector(selectSettings)
   const [activeFormat, setActiveFormat] = useState(null)
   const [hasExportFailed, setHasExportFailed] = useState(false)
   const backupText = lastExportedAt ? `last made ${formatDate(lastExportedAt)}` : 'none made yet'
 
+  function confirmBackup () {
+    openOverlay(
+      <Dialog
+        title='Was the backup saved?'
+        message='Your phone does not say whether the file was saved or sent.'
+        confirmLabel='Yes, it was'
+        cancelLabel='No'
+        onConfirm={() => dispatch(markBackupMade())}
+      />
+    )
+  }
+
   async function runExport (format) {
     setActiveFormat(format)
     setHasExportFailed(false)
-    await dispatch(exportCollection(format)).catch(() => setHasExportFailed(true))
+    try {
+      const shareStatus = await dispatch(exportCollection(format))
+      if (shareStatus === 'unknown' && format === 'json') confirmBackup()
+    } catch {
+      setHasExportFailed(true)
+    }
     setActiveFormat(null)
   }
 

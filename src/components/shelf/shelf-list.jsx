@@ -36,10 +36,10 @@ export function ShelfList () {
   const listRef = useRef(null)
   const { isLargeText } = useLayout()
   const { columnCount, tileSize } = useGridLayout()
-  const { shelfSort, shelfView } = useSelector(selectSettings)
   const query = useSelector(selectShelfQuery)
   const filters = useSelector(selectShelfFilters)
-  // Deferred, so that a typed character paints before its results render.
+  // Deferred, so that a tap or a typed character paints before its results render.
+  const { shelfSort, shelfView } = useDeferredValue(useSelector(selectSettings))
   const records = useDeferredValue(useSelector(selectShelfRecords))
   useScrollToTop(listRef)
 

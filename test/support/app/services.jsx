@@ -19,7 +19,10 @@ export function createTestServices (parameters) {
     billing: createFakeBilling(parameters),
     camera: createFakeCamera(parameters),
     DatePicker,
-    fileService: { shareFiles: jest.fn(async () => true), pickFile: jest.fn(async () => null) },
+    fileService: {
+      shareFiles: jest.fn(async () => 'shared'),
+      pickFile: jest.fn(async () => null)
+    },
     haptics: { triggerLightImpact: jest.fn() },
     httpAdapter,
     httpClient: axios.create({ adapter: httpAdapter }),

@@ -5,7 +5,13 @@ import { createRecordFieldsSchema } from '#src/domain/record-schema.js'
 import { wantItemFieldsSchema } from '#src/domain/want-item-schema.js'
 import { PROPERTY_OPTIONS } from '#test/support/arbitraries.js'
 
-import { buildCollection, buildList, buildRecordDocument, buildWantItem, NOW } from '#test/support/builders.js'
+import {
+  buildCollection,
+  buildList,
+  buildRecordDocument,
+  buildWantItem,
+  NOW
+} from '#test/support/builders.js'
 import { planFile, planRow } from './import-steps.js'
 
 function getRowNumbers (rows) {

@@ -9,11 +9,11 @@ const NOW = '2026-05-17T10:00:00.000Z'
 installFakeClock(NOW)
 
 test.each([
-  { format: 'json', isShared: true, lastExportedAt: NOW },
-  { format: 'json', isShared: false, lastExportedAt: null },
-  { format: 'csv', isShared: true, lastExportedAt: null }
-])('a $format export with isShared $isShared sets lastExportedAt $lastExportedAt', async (row) => {
-  const fileService = { shareFiles: async () => row.isShared }
+  { format: 'json', shareStatus: 'shared', lastExportedAt: NOW },
+  { format: 'json', shareStatus: 'cancelled', lastExportedAt: null },
+  { format: 'csv', shareStatus: 'shared', lastExportedAt: null }
+])('a $shareStatus $format export sets lastExportedAt $lastExportedAt', async (row) => {
+  const fileService = { shareFiles: async () => row.shareStatus }
   const store = await launchStore({ fileService, recordDocuments: [buildRecordDocument()] })
 
   await Promise.all([store.dispatch(exportCollection(row.format)), jest.runAllTimersAsync()])
