@@ -1,56 +1,14 @@
-// Times taps and keystrokes in a production build of the preview, with 4x CPU throttling.
-// Usage: npm run benchmark:screens [-- --record-count N]. The method is in docs/performance.md.
+// Times taps and keystrokes in a production build of the preview: see docs/performance.md.
+// Usage: npm run benchmark:screens -- [--records COUNT] [--throttle RATE]
 
 import { parseArgs } from 'node:util'
 
+import { INTERACTIONS, RESET_CONTROL_NAMES } from './benchmark/interactions.js'
 import { createSampleSet } from './benchmark/samples.js'
 import { locateControl, runWithPreview } from './preview-driver.js'
 
-const LAUNCH_COUNT = 5
-const CPU_THROTTLING_RATE = 4
+const LAUNCH_COUNT = 3
 const SETTLE_DELAY_MS = 1200
-
-const createTap = (controlName) => async (page) => {
-  await locateControl(page, controlName).hover()
-  return async () => {
-    await page.mouse.down()
-    await page.mouse.up()
-  }
-}
-
-const createKeystroke = (key) => async (page) => {
-  await page.getByRole('searchbox').focus()
-  return () => page.keyboard.press(key)
-}
-
-/** Each entry is `[name, prepareInput]`. `prepareInput(page)` resolves to the input to time. */
-const INTERACTIONS = [
-  ['firstKeystroke', createKeystroke('b')],
-  ['nextKeystroke', createKeystroke('l')],
-  ['nextKeystroke', createKeystroke('u')],
-  ['clearSearch', createTap('Clear search')],
-  ['openRecord', createTap(/^Journey in/)],
-  ['logPlay', createTap('Log play')],
-  ['logClean', createTap('Log clean')],
-  ['undoClean', createTap('Undo')],
-  ['openForm', createTap('Edit')],
-  ['saveRecord', createTap('Save')],
-  ['removeRecord', createTap('Remove')],
-  ['undoRemoval', createTap('Undo')],
-  ['switchView', createTap('Show as list')],
-  ['logPlayFromRow', createTap(/^Log play of/)],
-  ['openSortSheet', createTap(/^Sort by/)],
-  ['sortRecords', createTap('Title')],
-  ['openFilterSheet', createTap('Filter')],
-  ['toggleFilter', createTap('1970s')],
-  ['closeSheet', createTap(/^Show \d/)],
-  ['pickRecord', createTap('Pick a record')],
-  ['logPickedPlay', createTap('Log play')],
-  ['openCare', createTap('Care')],
-  ['openStats', createTap('Stats')],
-  ['goBack', createTap('Back')],
-  ['openHistory', createTap(/^Play history/)]
-]
 
 /** Runs in the page. Records the time from an input to the first paint and to the last content. */
 function installTimers () {
@@ -75,7 +33,20 @@ function installTimers () {
   }).observe(document.body, { childList: true, characterData: true, subtree: true })
 }
 
-async function measureLaunch ({ browser, url, paintSamples, contentSamples }) {
+async function measureRound ({ page, sampleSet, roundName }) {
+  for (const [name, prepareInput] of INTERACTIONS) {
+    const sendInput = await prepareInput(page)
+    await page.waitForTimeout(SETTLE_DELAY_MS / 4)
+    await sendInput()
+    await page.waitForTimeout(SETTLE_DELAY_MS)
+    const { paintMs, contentMs } = await page.evaluate(() => window.inputTiming)
+    sampleSet.addSample(`${name}.${roundName}PaintMs`, paintMs)
+    sampleSet.addSample(`${name}.${roundName}CompleteMs`, Math.max(paintMs, contentMs))
+  }
+  for (const controlName of RESET_CONTROL_NAMES) await locateControl(page, controlName).click()
+}
+
+async function measureLaunch ({ browser, url, throttlingRate, sampleSet }) {
   const page = await browser.newPage({ viewport: { width: 390, height: 844 } })
   // The first load writes the sample data. The second reads it, as a normal launch does.
   for (let loadIndex = 0; loadIndex < 2; loadIndex += 1) {
@@ -83,37 +54,31 @@ async function measureLaunch ({ browser, url, paintSamples, contentSamples }) {
     await page.getByTestId('record-tile').first().waitFor()
   }
   const session = await page.context().newCDPSession(page)
-  await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLING_RATE })
+  await session.send('Emulation.setCPUThrottlingRate', { rate: throttlingRate })
   await page.waitForTimeout(SETTLE_DELAY_MS)
   await page.evaluate(installTimers)
-  for (const [name, prepareInput] of INTERACTIONS) {
-    const sendInput = await prepareInput(page)
-    await page.waitForTimeout(SETTLE_DELAY_MS / 4)
-    await sendInput()
-    await page.waitForTimeout(SETTLE_DELAY_MS)
-    const { paintMs, contentMs } = await page.evaluate(() => window.inputTiming)
-    paintSamples.addSample(name, paintMs)
-    contentSamples.addSample(name, Math.max(paintMs, contentMs))
-  }
+  for (const roundName of ['first', 'repeat']) await measureRound({ page, sampleSet, roundName })
   await page.close()
 }
 
 const { values: options } = parseArgs({
-  options: { 'record-count': { type: 'string', default: '5000' } }
+  options: {
+    records: { type: 'string', default: '5000' },
+    throttle: { type: 'string', default: '4' }
+  }
 })
-const paintSamples = createSampleSet()
-const contentSamples = createSampleSet()
+const sampleSet = createSampleSet()
 
 await runWithPreview(async ({ browser, baseUrl }) => {
-  const url = `${baseUrl}?recordCount=${options['record-count']}&subscriptionStatus=subscribed`
+  const url = `${baseUrl}?recordCount=${options.records}&subscriptionStatus=subscribed`
   for (let launchIndex = 0; launchIndex < LAUNCH_COUNT; launchIndex += 1) {
-    await measureLaunch({ browser, url, paintSamples, contentSamples })
+    await measureLaunch({ browser, url, throttlingRate: Number(options.throttle), sampleSet })
   }
 })
 
-const contentSummaries = contentSamples.summarizeSamples()
-console.table(paintSamples.summarizeSamples().map(({ name, medianValue }, index) => ({
-  name,
-  firstPaintMs: Math.round(medianValue),
-  completeMs: Math.round(contentSummaries[index].medianValue)
-})))
+const table = {}
+for (const { name, medianValue } of sampleSet.summarizeSamples()) {
+  const [rowName, columnName] = name.split('.')
+  table[rowName] = { ...table[rowName], [columnName]: Math.round(medianValue) }
+}
+console.table(table)

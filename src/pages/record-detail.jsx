@@ -1,4 +1,5 @@
-import { useState } from 'react'
+import { useNavigation } from '@react-navigation/native'
+import { memo, useDeferredValue, useReducer } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Button } from '#src/components/common/button.jsx'
@@ -16,17 +17,10 @@ import { selectIsCleaningDue } from '#src/store/care-selectors.js'
 import { selectRecordDocument } from '#src/store/record-documents.js'
 import { removeRecord } from '#src/store/record-removal.js'
 
-function RecordDetail ({ navigation, recordDocument }) {
-  const { record } = recordDocument
+const RecordHeader = memo(function RecordHeader ({ record }) {
   const dispatch = useDispatch()
-  const recordActions = useRecordActions(record)
-  const isDue = useSelector((state) => selectIsCleaningDue(state, record.id))
-  const [rotationCount, setRotationCount] = useState(0)
-
-  function logPlay () {
-    recordActions.logPlay()
-    setRotationCount((count) => count + 1)
-  }
+  const navigation = useNavigation()
+  const { openForm } = useRecordActions(record)
 
   function removeAndOpenShelf () {
     navigation.popTo(ROUTES.tabs, { screen: ROUTES.shelf })
@@ -34,21 +28,46 @@ function RecordDetail ({ navigation, recordDocument }) {
   }
 
   return (
+    <StackHeader>
+      <Button isSmall variant='plain' label='Edit' onPress={openForm} />
+      <Button isSmall variant='plain' label='Remove' onPress={removeAndOpenShelf} />
+    </StackHeader>
+  )
+})
+
+const LogButtons = memo(function LogButtons ({ record, onPlayLogged }) {
+  const { logPlay, logCleaning } = useRecordActions(record)
+
+  function logAndReportPlay () {
+    logPlay()
+    onPlayLogged()
+  }
+
+  return (
+    <Columns weights={[4, 3]}>
+      <Button label='Log play' iconName='play' variant='primary' onPress={logAndReportPlay} />
+      <Button label='Log clean' onPress={logCleaning} />
+    </Columns>
+  )
+})
+
+function RecordDetail ({ recordDocument }) {
+  const { record } = recordDocument
+  const isDue = useSelector((state) => selectIsCleaningDue(state, record.id))
+  const [rotationCount, rotateDisc] = useReducer((count) => count + 1, 0)
+  // The history is off screen when a play is logged, so it updates after the count and the toast.
+  const historyDocument = useDeferredValue(recordDocument)
+
+  return (
     <Page>
-      <StackHeader>
-        <Button isSmall variant='plain' label='Edit' onPress={recordActions.openForm} />
-        <Button isSmall variant='plain' label='Remove' onPress={removeAndOpenShelf} />
-      </StackHeader>
+      <RecordHeader record={record} />
       <PageContent>
         <RecordSleeve record={record} isDue={isDue} rotationCount={rotationCount} />
         <CleaningStatus recordDocument={recordDocument} isDue={isDue} />
-        <Columns weights={[4, 3]}>
-          <Button label='Log play' iconName='play' variant='primary' onPress={logPlay} />
-          <Button label='Log clean' onPress={recordActions.logCleaning} />
-        </Columns>
+        <LogButtons record={record} onPlayLogged={rotateDisc} />
         <DeferredContent>
           <RecordFacts record={record} />
-          <RecordHistory recordDocument={recordDocument} />
+          <RecordHistory recordDocument={historyDocument} />
         </DeferredContent>
       </PageContent>
     </Page>
@@ -56,9 +75,9 @@ function RecordDetail ({ navigation, recordDocument }) {
 }
 
 /** Route parameters: `recordId`. */
-export function RecordDetailPage ({ navigation, route }) {
+export function RecordDetailPage ({ route }) {
   const recordDocument = useSelector((state) => selectRecordDocument(state, route.params.recordId))
   // A removed record can be deleted while this page is still closing.
   if (recordDocument === undefined) return <Page />
-  return <RecordDetail navigation={navigation} recordDocument={recordDocument} />
+  return <RecordDetail recordDocument={recordDocument} />
 }

@@ -45,14 +45,12 @@ function Statistics () {
           <PanelFigure value={formatNumber(playCountIn365Days)} label={'Plays in\n365 days'} />
         </PanelFigures>
       </Panel>
-      <DeferredContent>
-        <Section title='Plays by month'>
-          <SectionBody><MonthChart months={statistics.months} /></SectionBody>
-        </Section>
-        <MostPlayed entries={statistics.mostPlayedRecords} />
-        <GradeSplit title='Media grades' gradeCounts={statistics.mediaGrades} />
-        <GradeSplit title='Sleeve grades' gradeCounts={statistics.sleeveGrades} />
-      </DeferredContent>
+      <Section title='Plays by month'>
+        <SectionBody><MonthChart months={statistics.months} /></SectionBody>
+      </Section>
+      <MostPlayed entries={statistics.mostPlayedRecords} />
+      <GradeSplit title='Media grades' gradeCounts={statistics.mediaGrades} />
+      <GradeSplit title='Sleeve grades' gradeCounts={statistics.sleeveGrades} />
     </>
   )
 }
@@ -63,7 +61,7 @@ export function StatsPage () {
     <Page>
       <StackHeader title='Stats' />
       <PageContent testID='stats'>
-        {isPro && <Statistics />}
+        {isPro && <DeferredContent><Statistics /></DeferredContent>}
         {!isPro && <Spines />}
         {!isPro && (
           <LockedPanel

@@ -8,6 +8,7 @@ import { yieldToEventLoop } from './event-loop.js'
 import { selectRecordDocuments } from './record-documents.js'
 import { deleteRemovedRecords } from './record-removal.js'
 import { hydrateState } from './shared-actions.js'
+import { selectSearchIndex } from './shelf-selectors.js'
 import { flushWrites, setLoadStatus } from './storage-status.js'
 
 const WARM_UP_BATCH_SIZE = 100
@@ -33,6 +34,7 @@ export const warmCaches = () => async (dispatch, getState) => {
     summarizeRecordDocument(recordDocument)
     getSearchText(recordDocument.record)
   }
+  selectSearchIndex(getState())
 }
 
 /** `appState` is a value of React Native's AppState. 'inactive' changes nothing. */

@@ -9,56 +9,54 @@ import { createSearchIndex, searchRecords } from '#src/domain/record-search.js'
 import { sortRecords, sortRecordsByArtist } from '#src/domain/record-sort.js'
 import { selectNow } from './clock.js'
 import { selectLastPlayedAtGetter, selectRecordDocuments } from './record-documents.js'
+import { selectSettings } from './settings.js'
 import { selectShelfFilters, selectShelfQuery } from './shelf.js'
-
-const selectShelfSort = (state) => state.settings.shelfSort
 
 function areArraysEqual (first, second) {
   return first.length === second.length && first.every((item, index) => item === second[index])
 }
 
 /** Keeps its reference when only plays or cleanings change. */
-const selectRecords = createSelector(
-  [selectRecordDocuments],
+const getRecords = lruMemoize(
   (recordDocuments) => recordDocuments.map(({ record }) => record),
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: areArraysEqual } }
+  { resultEqualityCheck: areArraysEqual }
 )
 
-function selectSortPlayInput (state) {
-  return selectShelfSort(state) === 'recentlyPlayed' ? selectLastPlayedAtGetter(state) : null
+const getRecordsByArtist = lruMemoize(sortRecordsByArtist)
+
+const getSortedRecords = lruMemoize((recordsByArtist, sortName, getLastPlayedAt) =>
+  sortRecords({ recordsByArtist, sortName, getLastPlayedAt })
+)
+
+const getFilteredRecords = lruMemoize((records, filters, getLastPlayedAt, now) =>
+  filterRecords({ records, filters, getLastPlayedAt, now })
+)
+
+const getSearchIndex = lruMemoize(createSearchIndex)
+
+const getSearchResults = lruMemoize((searchIndex, query) => searchRecords({ searchIndex, query }))
+
+const selectRecords = (state) => getRecords(selectRecordDocuments(state))
+
+function selectSortedRecords (state) {
+  const { shelfSort } = selectSettings(state)
+  const getLastPlayedAt = shelfSort === 'recentlyPlayed' ? selectLastPlayedAtGetter(state) : null
+  return getSortedRecords(getRecordsByArtist(selectRecords(state)), shelfSort, getLastPlayedAt)
 }
 
-function selectFilterPlayInput (state) {
-  return selectShelfFilters(state).playStatus.length > 0 ? selectLastPlayedAtGetter(state) : null
+function selectFilteredRecords (state) {
+  const filters = selectShelfFilters(state)
+  const getLastPlayedAt = filters.playStatus.length > 0 ? selectLastPlayedAtGetter(state) : null
+  return getFilteredRecords(selectSortedRecords(state), filters, getLastPlayedAt, selectNow(state))
 }
 
-const selectRecordsByArtist = createSelector([selectRecords], sortRecordsByArtist)
-
-const selectSortedRecords = createSelector(
-  [selectRecordsByArtist, selectShelfSort, selectSortPlayInput],
-  (recordsByArtist, sortName, getLastPlayedAt) =>
-    sortRecords({ recordsByArtist, sortName, getLastPlayedAt })
-)
-
-const selectFilteredRecords = createSelector(
-  [selectSortedRecords, selectShelfFilters, selectFilterPlayInput, selectNow],
-  (records, filters, getLastPlayedAt, now) =>
-    filterRecords({ records, filters, getLastPlayedAt, now })
-)
-
-const selectSearchIndex = createSelector([selectFilteredRecords], createSearchIndex)
-
-const selectSearchResults = createSelector(
-  [selectSearchIndex, selectShelfQuery],
-  (searchIndex, query) => searchRecords({ searchIndex, query }),
-  // The default memoiser would retain the result of every query ever typed.
-  { memoize: lruMemoize }
-)
+export const selectSearchIndex = (state) => getSearchIndex(selectFilteredRecords(state))
 
 /** The records that the Shelf shows, in order. */
 export function selectShelfRecords (state) {
-  const hasQuery = selectShelfQuery(state).trim() !== ''
-  return hasQuery ? selectSearchResults(state) : selectFilteredRecords(state)
+  const query = selectShelfQuery(state).trim()
+  if (query === '') return selectFilteredRecords(state)
+  return getSearchResults(selectSearchIndex(state), query)
 }
 
 export const selectShelfRecordCount = (state) => selectShelfRecords(state).length

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
-import { useCallback, useEffect } from 'react'
+import { memo, useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
-import Animated, { Easing, useSharedValue, withTiming } from 'react-native-reanimated'
+import Animated, { useReducedMotion } from 'react-native-reanimated'
 import { useDispatch } from 'react-redux'
 
 import { TextLink } from '#src/components/common/text-link.jsx'
@@ -17,7 +17,18 @@ import { FADE_TIMING } from '#src/styles/motion.js'
 import { MIN_TARGET_SIZE, SPACING } from '#src/styles/spacing.js'
 
 const DISMISS_DISTANCE = 24
-const COUNTDOWN_TIMING = { duration: UNDO_TIMEOUT_MS, easing: Easing.linear }
+
+const FADE_IN_ANIMATION = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: FADE_TIMING.duration
+}
+
+const COUNTDOWN_ANIMATION = {
+  animationName: { to: { transform: [{ scaleX: 0 }] } },
+  animationDuration: UNDO_TIMEOUT_MS,
+  animationTimingFunction: 'linear',
+  animationFillMode: 'forwards'
+}
 
 function ToastLine ({ message, actionLabel, onPress }) {
   const { isLargeText } = useLayout()
@@ -34,7 +45,7 @@ function ToastLine ({ message, actionLabel, onPress }) {
   )
 }
 
-export function Toast ({ toast, canNavigate }) {
+export const Toast = memo(function Toast ({ toast, canNavigate }) {
   const { id, message, detail, undoAction, hasStylusPrompt } = toast
   const theme = useTheme()
   const dispatch = useDispatch()
@@ -44,14 +55,8 @@ export function Toast ({ toast, canNavigate }) {
     dismissDistance: DISMISS_DISTANCE,
     onDismiss: closeToast
   })
-  const opacity = useSharedValue(0)
-  const remainingRatio = useSharedValue(1)
+  const isMotionReduced = useReducedMotion()
   useAnnouncement([message, detail, undoAction && 'Undo available'].filter(Boolean).join('. '))
-
-  useEffect(() => {
-    opacity.set(withTiming(1, FADE_TIMING))
-    remainingRatio.set(withTiming(0, COUNTDOWN_TIMING))
-  }, [opacity, remainingRatio])
 
   function undoChange () {
     dispatch(undoAction)
@@ -64,17 +69,14 @@ export function Toast ({ toast, canNavigate }) {
   }
 
   const surfaceStyle = {
-    opacity,
+    ...FADE_IN_ANIMATION,
     transform: [{ translateY: dragOffset }],
     // The border separates the toast from a tile of its own colour.
     borderColor: theme.controlOutline,
     backgroundColor: theme.foreground,
     boxShadow: `0 4px 16px ${theme.shadow}`
   }
-  const countdownStyle = {
-    transform: [{ scaleX: remainingRatio }],
-    backgroundColor: theme.controlOutline
-  }
+  const countdownStyle = { ...COUNTDOWN_ANIMATION, backgroundColor: theme.controlOutline }
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View role='status' testID='toast' style={[styles.toast, surfaceStyle]}>
@@ -89,11 +91,11 @@ export function Toast ({ toast, canNavigate }) {
             <ToastLine message='No stylus' actionLabel='Add a stylus' onPress={openStylusForm} />
           </View>
         )}
-        <Animated.View style={[styles.countdown, countdownStyle]} />
+        {!isMotionReduced && <Animated.View style={[styles.countdown, countdownStyle]} />}
       </Animated.View>
     </GestureDetector>
   )
-}
+})
 
 const styles = StyleSheet.create({
   toast: { paddingHorizontal: SPACING.lg, paddingVertical: 6, borderWidth: 1 },

@@ -37,7 +37,7 @@ const HistoryRow = memo(function HistoryRow ({ timestamp, play, cleaning }) {
   )
 })
 
-export function RecordHistory ({ recordDocument }) {
+export const RecordHistory = memo(function RecordHistory ({ recordDocument }) {
   const entries = getRecordHistory(recordDocument)
   if (entries.length === 0) {
     return (
@@ -54,4 +54,4 @@ export function RecordHistory ({ recordDocument }) {
       />
     </Section>
   )
-}
+})

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native'
-import { useDispatch, useSelector } from 'react-redux'
+import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
 import { Button } from '#src/components/common/button.jsx'
 import { Chip, ChipGroup } from '#src/components/common/chip.jsx'
@@ -29,8 +29,8 @@ const FILTER_GROUPS = [
 
 function FilterGroup ({ filterName, title, getLabel }) {
   const dispatch = useDispatch()
-  const values = useSelector(selectFilterOptions)[filterName]
-  const selectedValues = useSelector(selectShelfFilters)[filterName]
+  const values = useSelector((state) => selectFilterOptions(state)[filterName], shallowEqual)
+  const selectedValues = useSelector((state) => selectShelfFilters(state)[filterName])
   if (values.length === 0) return null
   return (
     <View style={styles.group}>
