@@ -1,4 +1,4 @@
-import { fillFields, longPressControl, pressControls, waitForText } from './steps.js'
+import { fillFields, longPressControl, pressControls, waitForText } from '#cli/preview-steps.js'
 
 const SAMPLE = 'recordCount=18'
 const LARGE_SAMPLE = 'recordCount=212&subscriptionStatus=subscribed'

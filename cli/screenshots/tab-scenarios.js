@@ -2,7 +2,7 @@ import { ALBUMS } from '#dev/sample-data/albums.js'
 import { createSampleCollection } from '#dev/sample-data/sample-collection.js'
 import { DEFAULT_SETTINGS } from '#src/domain/settings-schema.js'
 import { createJsonExport } from '#src/export/json-export.js'
-import { chooseFile, fillFields, pressControls } from './steps.js'
+import { chooseFile, fillFields, pressControls } from '#cli/preview-steps.js'
 
 const FREE = 'recordCount=18&wantItemCount=4'
 const PRO = 'recordCount=28&wantItemCount=4&subscriptionStatus=subscribed'

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { useMemo } from 'react'
+import { Keyboard } from 'react-native'
 
 import { StorageBanner } from '#src/components/layout/storage-banner.jsx'
 import { OverlayHost } from '#src/components/overlay/overlay-host.jsx'
@@ -17,7 +18,7 @@ export function NavigationRoot () {
   )
   useAppLifecycle()
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer theme={navigationTheme} onStateChange={() => Keyboard.dismiss()}>
       <ToastHost>
         <OverlayHost>
           <StorageBanner>

@@ -41,6 +41,7 @@ function PlayHistoryList () {
 
   return (
     <PageList
+      testID='play-history'
       data={items}
       getItemType={getItemType}
       renderItem={renderItem}

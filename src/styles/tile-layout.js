@@ -11,7 +11,7 @@ const TWO_LINE_FOOTER_FONT_SIZE = 13
 const MAX_FOOTER_FONT_SIZE = 15
 const TITLE_FONT_SIZES = [31, 24, 20, 17, 14]
 
-const TITLE_LINE_HEIGHT_RATIO = 1.2
+const TITLE_LINE_HEIGHT_RATIO = 1.25
 const FOOTER_LINE_HEIGHT_RATIO = 1.35
 
 // Commit Mono's glyphs are 0.6 em wide. The other widths are upper bounds for system fallbacks.

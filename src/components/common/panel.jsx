@@ -1,6 +1,6 @@
 import { useId } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Svg, { Pattern, Rect } from 'react-native-svg'
+import Svg, { Defs, Pattern, Rect } from 'react-native-svg'
 
 import { useLayout } from '#src/hooks/use-layout.js'
 import { useTheme } from '#src/hooks/use-theme.js'
@@ -15,9 +15,11 @@ function Scanlines () {
   return (
     <View aria-hidden style={styles.scanlines}>
       <Svg width='100%' height='100%'>
-        <Pattern id={patternId} width={3} height={3} patternUnits='userSpaceOnUse'>
-          <Rect width={3} height={1} fill={theme.shadow} />
-        </Pattern>
+        <Defs>
+          <Pattern id={patternId} width={3} height={3} patternUnits='userSpaceOnUse'>
+            <Rect width={3} height={1} fill={theme.shadow} />
+          </Pattern>
+        </Defs>
         <Rect width='100%' height='100%' fill={`url(#${patternId})`} />
       </Svg>
     </View>
@@ -56,7 +58,7 @@ export function PanelFigure ({ value, unit, label, isDue = false }) {
     <View accessible aria-label={accessibilityLabel} style={styles.figure}>
       <Text variant='figure' color={color} style={glowStyle}>
         {value}
-        {unit && <Text variant='panelCaption'> </Text>}
+        {unit && <Text variant='figureUnit' style={styles.unitGap}> </Text>}
         {unit && <Text variant='figureUnit' color={color}>{unit}</Text>}
       </Text>
       <Label color='panelForegroundMuted'>{label}</Label>
@@ -69,5 +71,6 @@ const styles = StyleSheet.create({
   scanlines: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   figures: { rowGap: SPACING.md, columnGap: SPACING.xl },
   figureRow: { flexDirection: 'row', flexWrap: 'wrap' },
+  unitGap: { fontSize: 6 },
   figure: { flexGrow: 1, gap: 2, maxWidth: '100%' }
 })

@@ -91,7 +91,9 @@ export const Toast = memo(function Toast ({ toast, canNavigate }) {
             <ToastLine message='No stylus' actionLabel='Add a stylus' onPress={openStylusForm} />
           </View>
         )}
-        {!isMotionReduced && <Animated.View style={[styles.countdown, countdownStyle]} />}
+        {!isMotionReduced && (
+          <Animated.View testID='toast-countdown' style={[styles.countdown, countdownStyle]} />
+        )}
       </Animated.View>
     </GestureDetector>
   )
