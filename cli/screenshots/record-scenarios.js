@@ -2,6 +2,7 @@ import { fillFields, longPressControl, pressControls, waitForText } from '#cli/p
 
 const SAMPLE = 'recordCount=18'
 const LARGE_SAMPLE = 'recordCount=212&subscriptionStatus=subscribed'
+const LONG_TEXT = 'Симфония № 5 — Symphony in Several Long Movements '.repeat(4).trim()
 
 const searchShelf = (text) => fillFields({ 'Search your shelf': text })
 const openRecord = (title) => [searchShelf(title), pressControls(new RegExp(`^${title}`))]
@@ -30,10 +31,17 @@ export const RECORD_SCENARIOS = {
   'shelf-pick': [SAMPLE, pressControls('Pick a record')],
   'shelf-quick-actions': [SAMPLE, longPressControl(/^Journey/)],
   'shelf-add': [SAMPLE, pressControls('Add')],
-  'shelf-removal': [SAMPLE, ...openRecord('Aja'), pressControls('Remove', 'Clear search')],
+  'shelf-removal': [SAMPLE, pressControls(/^Journey/, 'Remove')],
+  'shelf-toast-over-sheet': [SAMPLE, pressControls(/^Journey/, 'Remove', 'Add')],
   'record-detail': [SAMPLE, ...openRecord('Kind of Blue')],
   'record-long-title': ['recordCount=28', ...openRecord('Lift Your')],
   'record-japanese': ['recordCount=28', ...openRecord('風街')],
+  'record-long-text': [
+    '',
+    pressControls('Add by hand'),
+    fillFields({ Title: LONG_TEXT, Artist: LONG_TEXT, Matrix: 'X'.repeat(90), Notes: LONG_TEXT }),
+    pressControls('Generic', 'Save')
+  ],
   'record-first-play': ['', ...addRecord, pressControls('Log play')],
   'record-form': ['', ...submitBarcode, pressControls(/1994/, 'Very Good Plus')],
   'record-form-errors': [
@@ -43,8 +51,15 @@ export const RECORD_SCENARIOS = {
     pressControls('Save')
   ],
   'record-form-discard': ['', ...addRecord.slice(0, 2), pressControls('Close')],
-  'play-form': [SAMPLE, ...openRecord('Aja'), pressControls(/^Played/)],
+  'play-form': [SAMPLE, ...openRecord('Aja'), pressControls(/^Played/, /^Date and time/)],
   'cleaning-form': ['', ...addRecord, pressControls('Log clean', /^Cleaned/)],
+  'stylus-link-plays': [
+    '',
+    ...addRecord,
+    pressControls('Log play', 'Add a stylus'),
+    fillFields({ Name: 'Nagaoka MP-110', 'Rated hours': '200' }),
+    pressControls('Save')
+  ],
   scanner: ['', openScanner],
   'scanner-asking': ['cameraPermission=unanswered', openScanner],
   'scanner-denied': ['cameraPermission=denied', openScanner],

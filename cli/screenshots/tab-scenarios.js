@@ -66,6 +66,7 @@ export const TAB_SCENARIOS = {
   'settings-privacy': ['', pressControls('Settings', /^Privacy/)],
   'settings-terms': ['', pressControls('Settings', 'Terms')],
   'settings-licences': ['', pressControls('Settings', 'Licences')],
+  'settings-licence-text': ['', pressControls('Settings', 'Licences', /^Commit Mono/)],
   styluses: [FREE, openStylus, pressControls('Retire'), ...addStylus],
   'styluses-empty': ['', pressControls('Settings', /^Styluses/)],
   'stylus-form': [FREE, openStylus, fillFields({ 'Rated hours': '0' }), pressControls('Save')],
@@ -86,5 +87,11 @@ export const TAB_SCENARIOS = {
   'import-rows': ['', openImport, chooseFile(CSV_FILE), pressControls(/^Over the free limit/)],
   'import-columns': ['', openImport, chooseFile(HEADERLESS_FILE)],
   'import-summary': ['', openImport, chooseFile(CSV_FILE), pressControls('Import 25 records')],
+  'import-progress': [
+    'storageResponse=writeFailure',
+    openImport,
+    chooseFile(CSV_FILE),
+    pressControls('Import 25 records')
+  ],
   'import-backup': [FREE, openImport, chooseFile(BACKUP_FILE)]
 }

@@ -52,8 +52,14 @@ export function createSampleCollection ({
   seed = 1959
 }) {
   const random = createRandom(seed)
-  const getPastTime = () => new Date(now - random.getInteger(HISTORY_DAYS * MS_PER_DAY))
   const historyStart = dayjs(now).subtract(HISTORY_DAYS, 'day')
+  const lastMidnight = dayjs(now).startOf('day').valueOf()
+
+  /** Returns a time in the last quarter of a past day. */
+  function getPastTime () {
+    const offsetMs = random.getInteger(HISTORY_DAYS * MS_PER_DAY)
+    return new Date(lastMidnight - offsetMs + 0.75 * (offsetMs % MS_PER_DAY))
+  }
 
   const stylus = createStylus({
     fields: {

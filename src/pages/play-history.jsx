@@ -1,15 +1,13 @@
-import { useNavigation } from '@react-navigation/native'
 import { useMemo, useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { DayHeader, PlayRow } from '#src/components/care/play-history-rows.jsx'
-import { Button } from '#src/components/common/button.jsx'
+import { DayHeader, LoggedPlay } from '#src/components/care/play-history-rows.jsx'
 import { EmptyState } from '#src/components/common/empty-state.jsx'
+import { TabLinkButton } from '#src/components/common/tab-link-button.jsx'
 import { DeferredContent } from '#src/components/layout/deferred-content.jsx'
 import { StackHeader } from '#src/components/layout/page-header.jsx'
 import { PageList } from '#src/components/layout/page-list.jsx'
 import { Page } from '#src/components/layout/page.jsx'
-import { ROUTES } from '#src/navigation/routes.js'
 import { selectPlayCount, selectPlayHistory } from '#src/store/listening-selectors.js'
 
 const PAGE_PLAY_COUNT = 200
@@ -24,11 +22,10 @@ function createListItems (days) {
 const getItemType = (item) => item.type
 
 function renderItem ({ item }) {
-  return item.type === 'day' ? <DayHeader day={item.day} /> : <PlayRow play={item.play} />
+  return item.type === 'day' ? <DayHeader day={item.day} /> : <LoggedPlay play={item.play} />
 }
 
 function PlayHistoryList () {
-  const navigation = useNavigation()
   const [minPlayCount, setMinPlayCount] = useState(PAGE_PLAY_COUNT)
   const totalPlayCount = useSelector(selectPlayCount)
   const days = useSelector((state) => selectPlayHistory(state, minPlayCount))
@@ -53,10 +50,7 @@ function PlayHistoryList () {
           title='No plays yet'
           message='Tap Log play when you put a record on, and it appears here.'
         >
-          <Button
-            label='Go to your shelf'
-            onPress={() => navigation.popTo(ROUTES.tabs, { screen: ROUTES.shelf })}
-          />
+          <TabLinkButton />
         </EmptyState>
       }
     />

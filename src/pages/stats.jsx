@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
-import { Button } from '#src/components/common/button.jsx'
 import { EmptyState } from '#src/components/common/empty-state.jsx'
 import { LockedPanel } from '#src/components/common/locked-panel.jsx'
 import { Panel, PanelFigure, PanelFigures } from '#src/components/common/panel.jsx'
 import { Section, SectionBody } from '#src/components/common/section.jsx'
+import { TabLinkButton } from '#src/components/common/tab-link-button.jsx'
 import { DeferredContent } from '#src/components/layout/deferred-content.jsx'
 import { StackHeader } from '#src/components/layout/page-header.jsx'
 import { Page, PageContent } from '#src/components/layout/page.jsx'
@@ -14,12 +13,10 @@ import { GradeSplit } from '#src/components/stats/grade-split.jsx'
 import { MonthChart } from '#src/components/stats/month-chart.jsx'
 import { MostPlayed } from '#src/components/stats/most-played.jsx'
 import { formatNumber } from '#src/domain/display-format.js'
-import { ROUTES } from '#src/navigation/routes.js'
 import { selectIsPro } from '#src/store/entitlement.js'
 import { selectStatistics } from '#src/store/listening-selectors.js'
 
 function Statistics () {
-  const navigation = useNavigation()
   const statistics = useSelector(selectStatistics)
   const { recordCount, playCountIn30Days, playCountIn365Days } = statistics
   if (recordCount === 0) {
@@ -29,10 +26,7 @@ function Statistics () {
         title='Nothing to count yet'
         message='Add records and log plays, and your figures build up here.'
       >
-        <Button
-          label='Go to your shelf'
-          onPress={() => navigation.popTo(ROUTES.tabs, { screen: ROUTES.shelf })}
-        />
+        <TabLinkButton />
       </EmptyState>
     )
   }

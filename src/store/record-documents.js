@@ -1,5 +1,5 @@
-// Every `{ record, plays, cleanings }`, including records in their undo window. They are an array
-// with an index by id, because each play copies the container and arrays copy far faster.
+// Every `{ record, plays, cleanings }`, including those pending deletion. They are an array with
+// an index by id, because each play copies the container and arrays copy far faster.
 
 import { createSelector, createSlice, original } from '@reduxjs/toolkit'
 

@@ -34,8 +34,6 @@ export const deleteWantItemWithUndo = (wantItem) => (dispatch) => {
   }))
 }
 
-export const selectWantItem = (state, wantItemId) => state.wantItems[wantItemId]
-
 /** Most recently added first. */
 export const selectWantItems = createSelector(
   [(state) => state.wantItems],

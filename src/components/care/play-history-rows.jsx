@@ -31,7 +31,7 @@ export function DayHeader ({ day: { startedAt, plays, minutes } }) {
   )
 }
 
-export const PlayRow = memo(function PlayRow ({ play }) {
+export const LoggedPlay = memo(function LoggedPlay ({ play }) {
   const navigation = useNavigation()
   const record = useSelector((state) => selectRecordDocument(state, play.recordId).record)
   return (

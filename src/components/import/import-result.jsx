@@ -1,23 +1,19 @@
-import { useNavigation } from '@react-navigation/native'
 import { useSelector } from 'react-redux'
 
-import { Button } from '#src/components/common/button.jsx'
 import { EmptyState } from '#src/components/common/empty-state.jsx'
 import { Icon } from '#src/components/common/icon.jsx'
 import { Panel, PanelCaption, PanelFigure } from '#src/components/common/panel.jsx'
+import { TabLinkButton } from '#src/components/common/tab-link-button.jsx'
 import { Caption } from '#src/components/common/text.jsx'
 import { PageContent } from '#src/components/layout/page.jsx'
 import { BlankSleeve } from '#src/components/record/sleeve-with-disc.jsx'
 import { formatNumber } from '#src/domain/display-format.js'
 import { useAnnouncement } from '#src/hooks/use-announcement.js'
-import { ROUTES } from '#src/navigation/routes.js'
 import { selectStorageStatus } from '#src/store/storage-status.js'
 import { TILE_COLORS } from '#src/styles/tile-colors.js'
 import { DESTINATIONS } from './destinations.js'
 
 function ImportSummary ({ summary: { destination, title, message } }) {
-  const navigation = useNavigation()
-  const { name, tabName } = DESTINATIONS[destination]
   useAnnouncement(title)
   return (
     <EmptyState
@@ -27,11 +23,7 @@ function ImportSummary ({ summary: { destination, title, message } }) {
       title={title}
       message={message}
     >
-      <Button
-        label={`Go to your ${name}`}
-        variant='primary'
-        onPress={() => navigation.popTo(ROUTES.tabs, { screen: tabName })}
-      />
+      <TabLinkButton tabName={DESTINATIONS[destination].tabName} variant='primary' />
     </EmptyState>
   )
 }

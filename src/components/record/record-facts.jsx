@@ -4,15 +4,16 @@ import { StyleSheet, View } from 'react-native'
 import { Section, SectionBody } from '#src/components/common/section.jsx'
 import { Caption, Label, Text } from '#src/components/common/text.jsx'
 import { Columns } from '#src/components/layout/columns.jsx'
-import { getGradeName } from '#src/domain/grades.js'
+import { getGradeName, MEDIA_GRADES } from '#src/domain/grades.js'
 import { SPACING } from '#src/styles/spacing.js'
 
 function GradeSection ({ title, grade }) {
+  const isGraded = MEDIA_GRADES.includes(grade)
   return (
     <Section title={title}>
       <SectionBody>
-        <Text aria-hidden variant='figure' color={grade ? 'foreground' : 'foregroundMuted'}>
-          {grade ?? '--'}
+        <Text aria-hidden variant='figure' color={isGraded ? 'foreground' : 'foregroundMuted'}>
+          {isGraded ? grade : '--'}
         </Text>
         <Caption>{getGradeName(grade)}</Caption>
       </SectionBody>

@@ -12,7 +12,7 @@ import { getRecordHistory } from '#src/domain/play-history.js'
 import { ROUTES } from '#src/navigation/routes.js'
 import { selectNow } from '#src/store/clock.js'
 
-const HistoryRow = memo(function HistoryRow ({ timestamp, play, cleaning }) {
+const HistoryEntry = memo(function HistoryEntry ({ timestamp, play, cleaning }) {
   const navigation = useNavigation()
   const now = useSelector(selectNow)
   const subtitle = `${formatDay({ time: timestamp, now })}, ${formatTime(timestamp)}`
@@ -50,7 +50,7 @@ export const RecordHistory = memo(function RecordHistory ({ recordDocument }) {
     <Section title='History' count={entries.length}>
       <ExpandableList
         items={entries}
-        renderItem={(entry) => <HistoryRow key={entry.id} {...entry} />}
+        renderItem={(entry) => <HistoryEntry key={entry.id} {...entry} />}
       />
     </Section>
   )

@@ -14,7 +14,7 @@ import { getTileColors } from '#src/styles/tile-colors.js'
 import { Disc } from './disc.jsx'
 import { RecordTile } from './record-tile.jsx'
 
-const MAX_SLEEVE_SIZE = 320
+const MAX_SLEEVE_SIZE = 400
 // Both are fractions of the sleeve's size.
 const DISC_SIZE_RATIO = 0.95
 const DISC_EXPOSED_RATIO = 0.54

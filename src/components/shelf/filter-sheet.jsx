@@ -3,6 +3,7 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
 import { Button } from '#src/components/common/button.jsx'
 import { Chip, ChipGroup } from '#src/components/common/chip.jsx'
+import { ExpandableList } from '#src/components/common/expandable-list.jsx'
 import { Label } from '#src/components/common/text.jsx'
 import { Columns } from '#src/components/layout/columns.jsx'
 import { Sheet } from '#src/components/overlay/sheet.jsx'
@@ -16,6 +17,9 @@ import {
   toggleShelfFilter
 } from '#src/store/shelf.js'
 import { SPACING } from '#src/styles/spacing.js'
+
+// Locations are free text, so a collection can have hundreds.
+const INITIAL_CHIP_COUNT = 20
 
 const PLAY_STATUS_LABELS = { neverPlayed: 'Never played', notPlayedInYear: 'Not played in a year' }
 
@@ -35,8 +39,11 @@ function FilterGroup ({ filterName, title, getLabel }) {
   return (
     <View style={styles.group}>
       <Label role='heading'>{title}</Label>
-      <ChipGroup>
-        {values.map((value) => (
+      <ExpandableList
+        Container={ChipGroup}
+        items={values}
+        initialRowCount={INITIAL_CHIP_COUNT}
+        renderItem={(value) => (
           <Chip
             key={value}
             role='checkbox'
@@ -44,8 +51,8 @@ function FilterGroup ({ filterName, title, getLabel }) {
             isSelected={selectedValues.includes(value)}
             onPress={() => dispatch(toggleShelfFilter({ filterName, value }))}
           />
-        ))}
-      </ChipGroup>
+        )}
+      />
     </View>
   )
 }

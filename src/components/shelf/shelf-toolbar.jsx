@@ -15,7 +15,7 @@ import { selectShelfFilterCount, selectShelfQuery } from '#src/store/shelf.js'
 import { SPACING } from '#src/styles/spacing.js'
 import { FilterSheet } from './filter-sheet.jsx'
 import { PickSheet } from './pick-sheet.jsx'
-import { SearchField } from './search-field.jsx'
+import { ShelfSearch } from './shelf-search.jsx'
 
 const SORT_LABELS = {
   artist: { label: 'Artist', shortLabel: 'Artist' },
@@ -63,7 +63,7 @@ export const ShelfToolbar = memo(function ShelfToolbar () {
 
   return (
     <View style={styles.toolbar}>
-      <SearchField />
+      <ShelfSearch />
       <ChipGroup style={styles.controls}>
         <Chip
           label={SORT_LABELS[shelfSort].shortLabel}

@@ -6,7 +6,7 @@ import { Input } from '#src/components/form/input.jsx'
 import { useLayout } from '#src/hooks/use-layout.js'
 import { selectShelfQuery, setShelfQuery } from '#src/store/shelf.js'
 
-export function SearchField () {
+export function ShelfSearch () {
   const dispatch = useDispatch()
   const query = useSelector(selectShelfQuery)
   const { isLargeText } = useLayout()
