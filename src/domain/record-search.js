@@ -15,9 +15,10 @@ export const getSearchText = memoizeByReference((record) => {
   return [names, codes, removePunctuation(codes)].join('\n')
 })
 
-/** Pairs `records` with their normalised text, for `searchRecords`. */
+/** Pairs `records` with their normalised text. `searchRecords` caches its last result here. */
 export function createSearchIndex (records) {
-  return records.map((record) => ({ record, text: getSearchText(record) }))
+  const entries = records.map((record) => ({ record, text: getSearchText(record) }))
+  return { entries, lastSearch: { query: '', matches: entries } }
 }
 
 function filterByWord (entries, word) {
@@ -32,6 +33,15 @@ function filterByWord (entries, word) {
 
 /** Returns the records in which every word of `query` occurs, in the order of `searchIndex`. */
 export function searchRecords ({ searchIndex, query }) {
-  const words = normalizeText(query).trim().split(/\s+/)
-  return words.reduce(filterByWord, searchIndex).map(({ record }) => record)
+  const normalizedQuery = normalizeText(query).trim()
+  const words = normalizedQuery.split(/\s+/)
+  const { entries, lastSearch } = searchIndex
+  // Typing one more character can only narrow the previous matches.
+  const candidates = normalizedQuery.startsWith(lastSearch.query) ? lastSearch.matches : entries
+  const matches = words.reduce(filterByWord, candidates)
+  // The exception is a word of punctuation alone: "-1" matches more codes than "-".
+  if (removePunctuation(words.at(-1)) !== '') {
+    searchIndex.lastSearch = { query: normalizedQuery, matches }
+  }
+  return matches.map(({ record }) => record)
 }

@@ -1,3 +1,5 @@
+import fc from 'fast-check'
+
 import { createSearchIndex, searchRecords } from '#src/domain/record-search.js'
 import { buildRecord } from '#test/support/builders.js'
 
@@ -80,4 +82,19 @@ test('does not match the zeros that pad a barcode', () => {
 test('finds a full-width catalogue number without its punctuation', () => {
   const records = [{ title: 'Low', catalogNumber: 'ＥＡＳ－８０５５０' }]
   expect(findTitles({ records, query: 'eas80550' })).toEqual(['Low'])
+})
+
+test('typing a query gives the same result as entering it whole', () => {
+  const textArbitrary = fc.string({ unit: fc.constantFrom('a', 'b', '1', '-', ' '), maxLength: 6 })
+  const recordArbitrary = fc
+    .record({ title: textArbitrary, artist: textArbitrary, catalogNumber: textArbitrary })
+    .map((fields) => buildRecord(fields))
+
+  fc.assert(fc.property(fc.array(recordArbitrary), textArbitrary, (records, query) => {
+    const searchIndex = createSearchIndex(records)
+    searchRecords({ searchIndex, query: query.slice(0, -1) })
+
+    expect(searchRecords({ searchIndex, query }))
+      .toEqual(searchRecords({ searchIndex: createSearchIndex(records), query }))
+  }), { seed: 1959, numRuns: 2000 })
 })
