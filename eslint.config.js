@@ -38,7 +38,10 @@ function restrictLayerImports (directories, layerIndex) {
 }
 
 export default [
-  ...neostandard({ ignores: resolveIgnoresFromGitignore() }),
+  ...neostandard({
+    globals: ['cancelAnimationFrame', 'requestAnimationFrame'],
+    ignores: resolveIgnoresFromGitignore()
+  }),
   {
     plugins: { 'react-hooks': reactHooks },
     rules: {

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native'
-import { useCallback, useDeferredValue, useEffect, useRef } from 'react'
+import { useCallback, useEffect, useRef } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
@@ -7,6 +7,7 @@ import { useSelector } from 'react-redux'
 import { Divider } from '#src/components/common/divider.jsx'
 import { PageList } from '#src/components/layout/page-list.jsx'
 import { findLetterIndex } from '#src/domain/record-sort.js'
+import { useDelayedValue } from '#src/hooks/use-delayed-value.js'
 import { useLayout } from '#src/hooks/use-layout.js'
 import { selectSettings } from '#src/store/settings.js'
 import { selectShelfRecords } from '#src/store/shelf-selectors.js'
@@ -39,8 +40,8 @@ export function ShelfList () {
   const query = useSelector(selectShelfQuery)
   const filters = useSelector(selectShelfFilters)
   // Deferred, so that a tap or a typed character paints before its results render.
-  const { shelfSort, shelfView } = useDeferredValue(useSelector(selectSettings))
-  const records = useDeferredValue(useSelector(selectShelfRecords))
+  const { shelfSort, shelfView } = useDelayedValue(useSelector(selectSettings))
+  const records = useDelayedValue(useSelector(selectShelfRecords))
   useScrollToTop(listRef)
 
   const isGrid = shelfView === 'grid'
