@@ -34,6 +34,11 @@ export const BILLING_NOTICES = {
   }
 }
 
+export function createBillingToast (status) {
+  const { title, message } = BILLING_NOTICES[status]
+  return { message: title, detail: message }
+}
+
 export function formatPlanPrice ({ displayPrice, period }) {
   return `${displayPrice} a ${period}`
 }

@@ -28,3 +28,11 @@ test('no text on Stats has a line limit', async () => {
   const lineLimits = screen.getAllByText(/./).map(({ props }) => props.numberOfLines)
   expect(new Set(lineLimits)).toEqual(new Set([undefined]))
 })
+
+test('the paywall reports an empty restore in a toast', async () => {
+  await renderApp({ fontScale: 3.1 })
+
+  await pressControls('Settings', 'Free plan', 'Restore')
+
+  expect(screen.getByTestId('toast')).toHaveTextContent(/Nothing to restore/)
+})

@@ -6,10 +6,13 @@ import { Icon } from './icon.jsx'
 import { Caption, Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
+// Above this text scale, the words need the icon's width.
+const MAX_ICON_FONT_SCALE = 2
+
 /**
  * A list row: `leading`, the text (`title`, `subtitle`, `children`), `value`, `trailing` and an
- * icon. `action` is a separate control beside the row. At large text sizes, `leading` and the icon
- * are omitted, and `value` and `action` move below the text.
+ * icon. `action` is a separate control beside the row. At large text sizes, `leading` is omitted
+ * and `value` and `action` move below the text.
  */
 export function Row ({
   leading,
@@ -24,7 +27,7 @@ export function Row ({
   children,
   ...touchableProps
 }) {
-  const { isLargeText } = useLayout()
+  const { fontScale, isLargeText } = useLayout()
   const Container = touchableProps.onPress ? Touchable : View
   const numberOfLines = isLargeText ? undefined : maxLineCount
   const valueText = value !== undefined && (
@@ -42,7 +45,7 @@ export function Row ({
         </View>
         {!isLargeText && valueText}
         {trailing}
-        {!isLargeText && iconName && <Icon name={iconName} size={18} />}
+        {fontScale <= MAX_ICON_FONT_SCALE && iconName && <Icon name={iconName} size={18} />}
       </Container>
       {action && <View style={isLargeText && styles.stackedAction}>{action}</View>}
     </View>

@@ -7,10 +7,11 @@ import { SkeletonRows } from '#src/components/common/skeleton-rows.jsx'
 import { BottomBar } from '#src/components/layout/bottom-bar.jsx'
 import { StackHeader } from '#src/components/layout/page-header.jsx'
 import { PageContent } from '#src/components/layout/page.jsx'
-import { BILLING_NOTICES } from '#src/content/subscription-text.js'
+import { BILLING_NOTICES, createBillingToast } from '#src/content/subscription-text.js'
 import { useLayout } from '#src/hooks/use-layout.js'
 import { usePlans } from '#src/hooks/use-plans.js'
 import { purchasePlan, restorePurchases } from '#src/store/entitlement.js'
+import { showToast } from '#src/store/toasts.js'
 import { PlanPicker } from './plan-picker.jsx'
 import { ProBenefits } from './pro-benefits.jsx'
 import { LegalLinks, PurchaseAction } from './purchase-action.jsx'
@@ -35,7 +36,10 @@ export function PlanOffer ({ headline, introduction }) {
 
   async function restoreSubscription () {
     setBillingStatus('restoring')
-    setBillingStatus(await dispatch(restorePurchases()))
+    const restoreStatus = await dispatch(restorePurchases())
+    setBillingStatus(restoreStatus)
+    // Restore is in the header, so a notice among the scrolling actions can be off screen.
+    if (!hasFixedActions) dispatch(showToast(createBillingToast(restoreStatus)))
   }
 
   const actions = (

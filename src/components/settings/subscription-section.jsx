@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { LinkRow, Row } from '#src/components/common/row.jsx'
 import { Section } from '#src/components/common/section.jsx'
-import { BILLING_NOTICES } from '#src/content/subscription-text.js'
+import { createBillingToast } from '#src/content/subscription-text.js'
 import { formatNumber } from '#src/domain/display-format.js'
 import { FREE_LIMITS } from '#src/domain/tier-limits.js'
 import { ROUTES } from '#src/navigation/routes.js'
@@ -26,8 +26,8 @@ export function SubscriptionSection () {
 
   async function restoreSubscription () {
     setIsRestoring(true)
-    const { title, message } = BILLING_NOTICES[await dispatch(restorePurchases())]
-    dispatch(showToast({ message: title, detail: message }))
+    const restoreStatus = await dispatch(restorePurchases())
+    dispatch(showToast(createBillingToast(restoreStatus)))
     setIsRestoring(false)
   }
 
