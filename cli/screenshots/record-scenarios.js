@@ -68,7 +68,13 @@ export const RECORD_SCENARIOS = {
   'lookup-barcode': ['', pressControls('Add', 'Type barcode')],
   'lookup-search': ['', pressControls('Add', 'Search by name or number')],
   'lookup-loading': ['lookupResponse=timeout', ...submitBarcode],
-  'lookup-results': ['', ...submitBarcode, pressControls(/1994/, 'Save', 'Back'), ...submitBarcode],
+  'lookup-results': [
+    '',
+    ...submitBarcode,
+    pressControls(/1994/, 'Save', 'Back'),
+    ...submitBarcode,
+    waitForText('3 releases')
+  ],
   'lookup-empty': ['lookupResponse=empty', ...submitBarcode],
   'lookup-offline': ['lookupResponse=offline', ...submitBarcode],
   'lookup-failed': ['lookupResponse=503', ...submitBarcode, waitForText('Lookup unavailable')],
